@@ -1,0 +1,61 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from fareej.accounts.models import User
+from fareej.core.serializers import MobileField
+from fareej.notifications.models import MAX_PUSH_TOKEN_LENGTH
+
+MAX_TOKEN_LENGTH = 16_384
+
+
+class UserSerializer(serializers.ModelSerializer[User]):
+    class Meta:
+        model = User
+        fields = read_only_fields = (
+            "id",
+            "role",
+            "full_name",
+            "mobile",
+            "email",
+            "nationality",
+            "emergency_contact_name",
+            "emergency_contact_mobile",
+            "is_news_muted",
+            "has_profile",
+        )
+
+
+class PersonSerializer(serializers.ModelSerializer[User]):
+    """A customer as staff see them."""
+
+    class Meta:
+        model = User
+        fields = read_only_fields = ("id", "full_name", "mobile")
+
+
+class ProfileSerializer(serializers.Serializer[Any]):
+    full_name = serializers.CharField(min_length=2, max_length=100, required=False)
+    mobile = MobileField(required=False)
+    is_news_muted = serializers.BooleanField(required=False)
+
+
+class SignInChallengeSerializer(serializers.Serializer[Any]):
+    issuer = serializers.CharField()
+    client_id = serializers.CharField()
+    nonce = serializers.CharField()
+
+
+class SignInSerializer(serializers.Serializer[Any]):
+    id_token = serializers.CharField(max_length=MAX_TOKEN_LENGTH)
+
+
+class SessionSerializer(serializers.Serializer[Any]):
+    access = serializers.CharField()
+    refresh = serializers.CharField()
+    user = UserSerializer()
+
+
+class SignOutSerializer(serializers.Serializer[Any]):
+    refresh = serializers.CharField(max_length=MAX_TOKEN_LENGTH)
+    push_token = serializers.CharField(max_length=MAX_PUSH_TOKEN_LENGTH, default="")

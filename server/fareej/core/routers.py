@@ -1,0 +1,5 @@
+from rest_framework.routers import SimpleRouter
+
+
+def create_router() -> SimpleRouter:
+    return SimpleRouter(trailing_slash=False)

@@ -1,0 +1,28 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from fareej.core.parsing import MAX_AMOUNT_FILS, parse_mobile
+
+MAX_REASON_LENGTH = 500
+MAX_SEARCH_LENGTH = 100
+
+
+class MobileField(serializers.CharField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(max_length=40, **kwargs)
+
+    def to_internal_value(self, data: Any) -> str:
+        try:
+            return parse_mobile(super().to_internal_value(data))
+        except ValueError as error:
+            raise serializers.ValidationError(str(error)) from error
+
+
+class FilsField(serializers.IntegerField):
+    def __init__(self, *, min_value: int = 1, **kwargs: Any) -> None:
+        super().__init__(min_value=min_value, max_value=MAX_AMOUNT_FILS, **kwargs)
+
+
+class ReasonSerializer(serializers.Serializer[Any]):
+    reason = serializers.CharField(max_length=MAX_REASON_LENGTH)

@@ -1,0 +1,5 @@
+from fareej.core.routers import create_router
+
+router = create_router()
+
+urlpatterns = router.urls
