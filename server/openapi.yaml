@@ -1,0 +1,1311 @@
+openapi: 3.0.3
+info:
+  title: Fareej API
+  version: '1'
+  description: Amounts are integer fils. Dates follow the Asia/Dubai calendar.
+paths:
+  /announcements:
+    get:
+      operationId: listAnnouncements
+      parameters:
+      - in: query
+        name: eventsOnly
+        schema:
+          type: boolean
+      - in: query
+        name: hasRsvp
+        schema:
+          type: boolean
+      - name: page
+        required: false
+        in: query
+        description: A page number within the paginated result set.
+        schema:
+          type: integer
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - announcements
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAnnouncementList'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /announcements/{id}:
+    get:
+      operationId: getAnnouncement
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this announcement.
+        required: true
+      tags:
+      - announcements
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Announcement'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /announcements/{id}/calendar:
+    get:
+      operationId: getCalendarFile
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this announcement.
+        required: true
+      tags:
+      - announcements
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CalendarFile'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /announcements/{id}/read:
+    put:
+      operationId: markAnnouncementRead
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this announcement.
+        required: true
+      tags:
+      - announcements
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /announcements/{id}/rsvp:
+    put:
+      operationId: createRsvp
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this announcement.
+        required: true
+      tags:
+      - announcements
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Announcement'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+    delete:
+      operationId: withdrawRsvp
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this announcement.
+        required: true
+      tags:
+      - announcements
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /auth/challenge:
+    post:
+      operationId: createSignInChallenge
+      tags:
+      - auth
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignInChallenge'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /auth/refresh:
+    post:
+      operationId: refreshAccessToken
+      description: Exchanges a refresh token for a new access token.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TokenRefreshRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenRefresh'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /auth/sign-in:
+    post:
+      operationId: signIn
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignOutRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /communities:
+    get:
+      operationId: listCommunities
+      tags:
+      - communities
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Community'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /me:
+    get:
+      operationId: getMe
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+    patch:
+      operationId: updateMe
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedProfileRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /me/push-token:
+    put:
+      operationId: registerPushToken
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushTokenRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /media:
+    post:
+      operationId: uploadMedia
+      tags:
+      - media
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/UploadRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MediaFile'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /media/{key}:
+    get:
+      operationId: downloadMedia
+      parameters:
+      - in: path
+        name: key
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: thumbnail
+        schema:
+          type: boolean
+          default: false
+      tags:
+      - media
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/announcements:
+    get:
+      operationId: listStaffAnnouncements
+      parameters:
+      - in: query
+        name: communityId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: eventsOnly
+        schema:
+          type: boolean
+      - name: page
+        required: false
+        in: query
+        description: A page number within the paginated result set.
+        schema:
+          type: integer
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - announcements
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedStaffAnnouncementList'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+    post:
+      operationId: publishAnnouncement
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A repeated request with the same key returns the record that
+          the first created.
+      tags:
+      - announcements
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewAnnouncementRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffAnnouncement'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/announcements/{id}:
+    get:
+      operationId: getStaffAnnouncement
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this announcement.
+        required: true
+      tags:
+      - announcements
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffAnnouncement'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+    put:
+      operationId: updateAnnouncement
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this announcement.
+        required: true
+      tags:
+      - announcements
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AnnouncementContentRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffAnnouncement'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+    delete:
+      operationId: deleteAnnouncement
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this announcement.
+        required: true
+      tags:
+      - announcements
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/announcements/{id}/attendees:
+    get:
+      operationId: listAttendees
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this announcement.
+        required: true
+      - name: page
+        required: false
+        in: query
+        description: A page number within the paginated result set.
+        schema:
+          type: integer
+      tags:
+      - announcements
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAttendeeList'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/announcements/{id}/cancel:
+    post:
+      operationId: cancelEvent
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this announcement.
+        required: true
+      tags:
+      - announcements
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffAnnouncement'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/announcements/{id}/pin:
+    put:
+      operationId: pinAnnouncement
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this announcement.
+        required: true
+      tags:
+      - announcements
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PinRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffAnnouncement'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/communities:
+    get:
+      operationId: listStaffCommunities
+      tags:
+      - communities
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Community'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/communities/{id}/audience:
+    get:
+      operationId: getAudience
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - announcements
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Audience'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+components:
+  schemas:
+    Announcement:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        community:
+          allOf:
+          - $ref: '#/components/schemas/Community'
+          readOnly: true
+        kind:
+          allOf:
+          - $ref: '#/components/schemas/AnnouncementKind'
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        body:
+          type: string
+          readOnly: true
+        coverKey:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        isPinned:
+          type: boolean
+          readOnly: true
+        publishedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        eventStart:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        eventEnd:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        venue:
+          type: string
+          readOnly: true
+        capacity:
+          type: integer
+          readOnly: true
+          nullable: true
+        rsvpCount:
+          type: integer
+          readOnly: true
+        remainingCapacity:
+          type: integer
+          nullable: true
+          readOnly: true
+        isCancelled:
+          type: boolean
+          readOnly: true
+        isUnread:
+          type: boolean
+          readOnly: true
+        hasRsvp:
+          type: boolean
+          readOnly: true
+      required:
+      - body
+      - capacity
+      - community
+      - coverKey
+      - eventEnd
+      - eventStart
+      - hasRsvp
+      - id
+      - isCancelled
+      - isPinned
+      - isUnread
+      - kind
+      - publishedAt
+      - remainingCapacity
+      - rsvpCount
+      - title
+      - venue
+    AnnouncementContentRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        body:
+          type: string
+          minLength: 1
+          maxLength: 5000
+        isPinned:
+          type: boolean
+          default: false
+        coverKey:
+          type: string
+          format: uuid
+          nullable: true
+        eventStart:
+          type: string
+          format: date-time
+          nullable: true
+        eventEnd:
+          type: string
+          format: date-time
+          nullable: true
+        venue:
+          type: string
+          default: ''
+          maxLength: 100
+        capacity:
+          type: integer
+          maximum: 100000
+          minimum: 1
+          nullable: true
+      required:
+      - body
+      - title
+    AnnouncementKind:
+      enum:
+      - notice
+      - event
+      type: string
+    ApiErrorBody:
+      type: object
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        fieldErrors:
+          type: object
+          additionalProperties:
+            type: string
+      required:
+      - code
+      - fieldErrors
+      - message
+    Attendee:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        user:
+          allOf:
+          - $ref: '#/components/schemas/Person'
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - id
+      - user
+    Audience:
+      type: object
+      properties:
+        readerCount:
+          type: integer
+        notifiedCount:
+          type: integer
+          description: Readers who have not muted new posts.
+      required:
+      - notifiedCount
+      - readerCount
+    CalendarFile:
+      type: object
+      properties:
+        content:
+          type: string
+          description: An RFC 5545 file.
+      required:
+      - content
+    Community:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        lat:
+          type: number
+          format: double
+          readOnly: true
+          title: Latitude
+        lng:
+          type: number
+          format: double
+          readOnly: true
+          title: Longitude
+      required:
+      - id
+      - lat
+      - lng
+      - name
+    MediaContext:
+      enum:
+      - unit
+      - amenity
+      - announcement
+      - ticket
+      - document
+      type: string
+    MediaFile:
+      type: object
+      properties:
+        fileKey:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        mimeType:
+          type: string
+          readOnly: true
+        sizeBytes:
+          type: integer
+          readOnly: true
+      required:
+      - fileKey
+      - mimeType
+      - name
+      - sizeBytes
+    NewAnnouncementRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        body:
+          type: string
+          minLength: 1
+          maxLength: 5000
+        isPinned:
+          type: boolean
+          default: false
+        coverKey:
+          type: string
+          format: uuid
+          nullable: true
+        eventStart:
+          type: string
+          format: date-time
+          nullable: true
+        eventEnd:
+          type: string
+          format: date-time
+          nullable: true
+        venue:
+          type: string
+          default: ''
+          maxLength: 100
+        capacity:
+          type: integer
+          maximum: 100000
+          minimum: 1
+          nullable: true
+        communityId:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/AnnouncementKind'
+      required:
+      - body
+      - communityId
+      - kind
+      - title
+    PaginatedAnnouncementList:
+      type: object
+      required:
+      - count
+      - nextPage
+      - results
+      properties:
+        count:
+          type: integer
+        nextPage:
+          type: integer
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Announcement'
+    PaginatedAttendeeList:
+      type: object
+      required:
+      - count
+      - nextPage
+      - results
+      properties:
+        count:
+          type: integer
+        nextPage:
+          type: integer
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attendee'
+    PaginatedStaffAnnouncementList:
+      type: object
+      required:
+      - count
+      - nextPage
+      - results
+      properties:
+        count:
+          type: integer
+        nextPage:
+          type: integer
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StaffAnnouncement'
+    PatchedProfileRequest:
+      type: object
+      properties:
+        fullName:
+          type: string
+          minLength: 2
+          maxLength: 100
+        mobile:
+          type: string
+          minLength: 1
+          maxLength: 40
+        isNewsMuted:
+          type: boolean
+    Person:
+      type: object
+      description: A customer as staff see them.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        fullName:
+          type: string
+          readOnly: true
+        mobile:
+          type: string
+          readOnly: true
+      required:
+      - fullName
+      - id
+      - mobile
+    PinRequest:
+      type: object
+      properties:
+        isPinned:
+          type: boolean
+      required:
+      - isPinned
+    PushTokenRequest:
+      type: object
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 255
+      required:
+      - token
+    Role:
+      enum:
+      - prospect
+      - resident
+      - staff
+      type: string
+    Session:
+      type: object
+      properties:
+        access:
+          type: string
+        refresh:
+          type: string
+        user:
+          $ref: '#/components/schemas/User'
+      required:
+      - access
+      - refresh
+      - user
+    SignInChallenge:
+      type: object
+      properties:
+        issuer:
+          type: string
+        clientId:
+          type: string
+        nonce:
+          type: string
+      required:
+      - clientId
+      - issuer
+      - nonce
+    SignInRequest:
+      type: object
+      properties:
+        idToken:
+          type: string
+          minLength: 1
+          maxLength: 16384
+      required:
+      - idToken
+    SignOutRequest:
+      type: object
+      properties:
+        refresh:
+          type: string
+          minLength: 1
+          maxLength: 16384
+        pushToken:
+          type: string
+          minLength: 1
+          default: ''
+          maxLength: 255
+      required:
+      - refresh
+    StaffAnnouncement:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        community:
+          allOf:
+          - $ref: '#/components/schemas/Community'
+          readOnly: true
+        kind:
+          allOf:
+          - $ref: '#/components/schemas/AnnouncementKind'
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        body:
+          type: string
+          readOnly: true
+        coverKey:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        isPinned:
+          type: boolean
+          readOnly: true
+        publishedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        eventStart:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        eventEnd:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        venue:
+          type: string
+          readOnly: true
+        capacity:
+          type: integer
+          readOnly: true
+          nullable: true
+        rsvpCount:
+          type: integer
+          readOnly: true
+        remainingCapacity:
+          type: integer
+          nullable: true
+          readOnly: true
+        isCancelled:
+          type: boolean
+          readOnly: true
+        readCount:
+          type: integer
+          readOnly: true
+      required:
+      - body
+      - capacity
+      - community
+      - coverKey
+      - eventEnd
+      - eventStart
+      - id
+      - isCancelled
+      - isPinned
+      - kind
+      - publishedAt
+      - readCount
+      - remainingCapacity
+      - rsvpCount
+      - title
+      - venue
+    TokenRefresh:
+      type: object
+      properties:
+        access:
+          type: string
+          readOnly: true
+      required:
+      - access
+    TokenRefreshRequest:
+      type: object
+      properties:
+        refresh:
+          type: string
+          writeOnly: true
+          minLength: 1
+      required:
+      - refresh
+    UploadRequest:
+      type: object
+      properties:
+        context:
+          $ref: '#/components/schemas/MediaContext'
+        file:
+          type: string
+          format: binary
+      required:
+      - context
+      - file
+    User:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        role:
+          allOf:
+          - $ref: '#/components/schemas/Role'
+          readOnly: true
+        fullName:
+          type: string
+          readOnly: true
+        mobile:
+          type: string
+          readOnly: true
+        email:
+          type: string
+          format: email
+          readOnly: true
+        nationality:
+          type: string
+          readOnly: true
+        emergencyContactName:
+          type: string
+          readOnly: true
+        emergencyContactMobile:
+          type: string
+          readOnly: true
+        isNewsMuted:
+          type: boolean
+          readOnly: true
+        hasProfile:
+          type: boolean
+          readOnly: true
+      required:
+      - email
+      - emergencyContactMobile
+      - emergencyContactName
+      - fullName
+      - hasProfile
+      - id
+      - isNewsMuted
+      - mobile
+      - nationality
+      - role
+  securitySchemes:
+    jwtAuth:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
+servers:
+- url: /api/v1
