@@ -1,0 +1,632 @@
+/**
+ * Generated from server/openapi.yaml by `npm run generate:api`. Do not edit.
+ */
+import { sendRequest } from '../client';
+export interface Announcement {
+  readonly id: string;
+  readonly community: Community;
+  readonly kind: AnnouncementKind;
+  readonly title: string;
+  readonly body: string;
+  /** @nullable */
+  readonly coverKey: string | null;
+  readonly isPinned: boolean;
+  readonly publishedAt: string;
+  /** @nullable */
+  readonly eventStart: string | null;
+  /** @nullable */
+  readonly eventEnd: string | null;
+  readonly venue: string;
+  /** @nullable */
+  readonly capacity: number | null;
+  readonly rsvpCount: number;
+  /** @nullable */
+  readonly remainingCapacity: number | null;
+  readonly isCancelled: boolean;
+  readonly isUnread: boolean;
+  readonly hasRsvp: boolean;
+}
+
+export interface AnnouncementContentRequest {
+  /**
+   * @minLength 1
+   * @maxLength 120
+   */
+  title: string;
+  /**
+   * @minLength 1
+   * @maxLength 5000
+   */
+  body: string;
+  isPinned?: boolean;
+  /** @nullable */
+  coverKey?: string | null;
+  /** @nullable */
+  eventStart?: string | null;
+  /** @nullable */
+  eventEnd?: string | null;
+  /** @maxLength 100 */
+  venue?: string;
+  /**
+   * @minimum 1
+   * @maximum 100000
+   * @nullable
+   */
+  capacity?: number | null;
+}
+
+export type AnnouncementKind = typeof AnnouncementKind[keyof typeof AnnouncementKind];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const AnnouncementKind = {
+  notice: 'notice',
+  event: 'event',
+} as const;
+
+export type ApiErrorBodyFieldErrors = {[key: string]: string};
+
+export interface ApiErrorBody {
+  code: string;
+  message: string;
+  fieldErrors: ApiErrorBodyFieldErrors;
+}
+
+export interface Attendee {
+  readonly id: string;
+  readonly user: Person;
+  readonly createdAt: string;
+}
+
+export interface Audience {
+  readerCount: number;
+  /** Readers who have not muted new posts. */
+  notifiedCount: number;
+}
+
+export interface CalendarFile {
+  /** An RFC 5545 file. */
+  content: string;
+}
+
+export interface Community {
+  readonly id: string;
+  readonly name: string;
+  readonly lat: number;
+  readonly lng: number;
+}
+
+export type MediaContext = typeof MediaContext[keyof typeof MediaContext];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const MediaContext = {
+  unit: 'unit',
+  amenity: 'amenity',
+  announcement: 'announcement',
+  ticket: 'ticket',
+  document: 'document',
+} as const;
+
+export interface MediaFile {
+  readonly fileKey: string;
+  readonly name: string;
+  readonly mimeType: string;
+  readonly sizeBytes: number;
+}
+
+export interface NewAnnouncementRequest {
+  /**
+   * @minLength 1
+   * @maxLength 120
+   */
+  title: string;
+  /**
+   * @minLength 1
+   * @maxLength 5000
+   */
+  body: string;
+  isPinned?: boolean;
+  /** @nullable */
+  coverKey?: string | null;
+  /** @nullable */
+  eventStart?: string | null;
+  /** @nullable */
+  eventEnd?: string | null;
+  /** @maxLength 100 */
+  venue?: string;
+  /**
+   * @minimum 1
+   * @maximum 100000
+   * @nullable
+   */
+  capacity?: number | null;
+  communityId: string;
+  kind: AnnouncementKind;
+}
+
+export interface PaginatedAnnouncementList {
+  count: number;
+  /** @nullable */
+  nextPage: number | null;
+  results: Announcement[];
+}
+
+export interface PaginatedAttendeeList {
+  count: number;
+  /** @nullable */
+  nextPage: number | null;
+  results: Attendee[];
+}
+
+export interface PaginatedStaffAnnouncementList {
+  count: number;
+  /** @nullable */
+  nextPage: number | null;
+  results: StaffAnnouncement[];
+}
+
+export interface PatchedProfileRequest {
+  /**
+   * @minLength 2
+   * @maxLength 100
+   */
+  fullName?: string;
+  /**
+   * @minLength 1
+   * @maxLength 40
+   */
+  mobile?: string;
+  isNewsMuted?: boolean;
+}
+
+/**
+ * A customer as staff see them.
+ */
+export interface Person {
+  readonly id: string;
+  readonly fullName: string;
+  readonly mobile: string;
+}
+
+export interface PinRequest {
+  isPinned: boolean;
+}
+
+export interface PushTokenRequest {
+  /**
+   * @minLength 1
+   * @maxLength 255
+   */
+  token: string;
+}
+
+export type Role = typeof Role[keyof typeof Role];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const Role = {
+  prospect: 'prospect',
+  resident: 'resident',
+  staff: 'staff',
+} as const;
+
+export interface Session {
+  access: string;
+  refresh: string;
+  user: User;
+}
+
+export interface SignInChallenge {
+  issuer: string;
+  clientId: string;
+  nonce: string;
+}
+
+export interface SignInRequest {
+  /**
+   * @minLength 1
+   * @maxLength 16384
+   */
+  idToken: string;
+}
+
+export interface SignOutRequest {
+  /**
+   * @minLength 1
+   * @maxLength 16384
+   */
+  refresh: string;
+  /**
+   * @minLength 1
+   * @maxLength 255
+   */
+  pushToken?: string;
+}
+
+export interface StaffAnnouncement {
+  readonly id: string;
+  readonly community: Community;
+  readonly kind: AnnouncementKind;
+  readonly title: string;
+  readonly body: string;
+  /** @nullable */
+  readonly coverKey: string | null;
+  readonly isPinned: boolean;
+  readonly publishedAt: string;
+  /** @nullable */
+  readonly eventStart: string | null;
+  /** @nullable */
+  readonly eventEnd: string | null;
+  readonly venue: string;
+  /** @nullable */
+  readonly capacity: number | null;
+  readonly rsvpCount: number;
+  /** @nullable */
+  readonly remainingCapacity: number | null;
+  readonly isCancelled: boolean;
+  readonly readCount: number;
+}
+
+export interface TokenRefresh {
+  readonly access: string;
+}
+
+export interface TokenRefreshRequest {
+  /** @minLength 1 */
+  refresh: string;
+}
+
+export interface UploadRequest {
+  context: MediaContext;
+  file: Blob;
+}
+
+export interface User {
+  readonly id: string;
+  readonly role: Role;
+  readonly fullName: string;
+  readonly mobile: string;
+  readonly email: string;
+  readonly nationality: string;
+  readonly emergencyContactName: string;
+  readonly emergencyContactMobile: string;
+  readonly isNewsMuted: boolean;
+  readonly hasProfile: boolean;
+}
+
+export type ListAnnouncementsParams = {
+eventsOnly?: boolean;
+hasRsvp?: boolean;
+/**
+ * A page number within the paginated result set.
+ */
+page?: number;
+search?: string;
+};
+
+export type DownloadMediaParams = {
+thumbnail?: boolean;
+};
+
+export type ListStaffAnnouncementsParams = {
+communityId?: string;
+eventsOnly?: boolean;
+/**
+ * A page number within the paginated result set.
+ */
+page?: number;
+search?: string;
+};
+
+export type PublishAnnouncementHeaders = {
+/**
+ * A repeated request with the same key returns the record that the first created.
+ */
+'Idempotency-Key'?: string;
+};
+
+export type ListAttendeesParams = {
+/**
+ * A page number within the paginated result set.
+ */
+page?: number;
+};
+
+type SecondParameter<T extends (...args: never) => unknown> = Parameters<T>[1];
+
+
+  export const listAnnouncements = (
+    params?: ListAnnouncementsParams,
+ options?: SecondParameter<typeof sendRequest<PaginatedAnnouncementList>>,) => {
+      return sendRequest<PaginatedAnnouncementList>(
+      {url: `/announcements`, method: 'GET',
+        params
+    },
+      options);
+    }
+  
+export const getAnnouncement = (
+    id: string,
+ options?: SecondParameter<typeof sendRequest<Announcement>>,) => {
+      return sendRequest<Announcement>(
+      {url: `/announcements/${id}`, method: 'GET'
+    },
+      options);
+    }
+  
+export const getCalendarFile = (
+    id: string,
+ options?: SecondParameter<typeof sendRequest<CalendarFile>>,) => {
+      return sendRequest<CalendarFile>(
+      {url: `/announcements/${id}/calendar`, method: 'GET'
+    },
+      options);
+    }
+  
+export const markAnnouncementRead = (
+    id: string,
+ options?: SecondParameter<typeof sendRequest<void>>,) => {
+      return sendRequest<void>(
+      {url: `/announcements/${id}/read`, method: 'PUT'
+    },
+      options);
+    }
+  
+export const createRsvp = (
+    id: string,
+ options?: SecondParameter<typeof sendRequest<Announcement>>,) => {
+      return sendRequest<Announcement>(
+      {url: `/announcements/${id}/rsvp`, method: 'PUT'
+    },
+      options);
+    }
+  
+export const withdrawRsvp = (
+    id: string,
+ options?: SecondParameter<typeof sendRequest<void>>,) => {
+      return sendRequest<void>(
+      {url: `/announcements/${id}/rsvp`, method: 'DELETE'
+    },
+      options);
+    }
+  
+export const createSignInChallenge = (
+    
+ options?: SecondParameter<typeof sendRequest<SignInChallenge>>,) => {
+      return sendRequest<SignInChallenge>(
+      {url: `/auth/challenge`, method: 'POST'
+    },
+      options);
+    }
+  
+/**
+ * Exchanges a refresh token for a new access token.
+ */
+export const refreshAccessToken = (
+    tokenRefreshRequest: TokenRefreshRequest,
+ options?: SecondParameter<typeof sendRequest<TokenRefresh>>,) => {
+      return sendRequest<TokenRefresh>(
+      {url: `/auth/refresh`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: tokenRefreshRequest
+    },
+      options);
+    }
+  
+export const signIn = (
+    signInRequest: SignInRequest,
+ options?: SecondParameter<typeof sendRequest<Session>>,) => {
+      return sendRequest<Session>(
+      {url: `/auth/sign-in`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: signInRequest
+    },
+      options);
+    }
+  
+export const signOut = (
+    signOutRequest: SignOutRequest,
+ options?: SecondParameter<typeof sendRequest<void>>,) => {
+      return sendRequest<void>(
+      {url: `/auth/sign-out`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: signOutRequest
+    },
+      options);
+    }
+  
+export const listCommunities = (
+    
+ options?: SecondParameter<typeof sendRequest<Community[]>>,) => {
+      return sendRequest<Community[]>(
+      {url: `/communities`, method: 'GET'
+    },
+      options);
+    }
+  
+export const getMe = (
+    
+ options?: SecondParameter<typeof sendRequest<User>>,) => {
+      return sendRequest<User>(
+      {url: `/me`, method: 'GET'
+    },
+      options);
+    }
+  
+export const updateMe = (
+    patchedProfileRequest: PatchedProfileRequest,
+ options?: SecondParameter<typeof sendRequest<User>>,) => {
+      return sendRequest<User>(
+      {url: `/me`, method: 'PATCH',
+      headers: {'Content-Type': 'application/json', },
+      data: patchedProfileRequest
+    },
+      options);
+    }
+  
+export const registerPushToken = (
+    pushTokenRequest: PushTokenRequest,
+ options?: SecondParameter<typeof sendRequest<void>>,) => {
+      return sendRequest<void>(
+      {url: `/me/push-token`, method: 'PUT',
+      headers: {'Content-Type': 'application/json', },
+      data: pushTokenRequest
+    },
+      options);
+    }
+  
+export const uploadMedia = (
+    uploadRequest: UploadRequest,
+ options?: SecondParameter<typeof sendRequest<MediaFile>>,) => {const formData = new FormData();
+formData.append(`context`, uploadRequest.context)
+formData.append(`file`, uploadRequest.file)
+
+      return sendRequest<MediaFile>(
+      {url: `/media`, method: 'POST',
+      headers: {'Content-Type': 'multipart/form-data', },
+       data: formData
+    },
+      options);
+    }
+  
+export const downloadMedia = (
+    key: string,
+    params?: DownloadMediaParams,
+ options?: SecondParameter<typeof sendRequest<Blob>>,) => {
+      return sendRequest<Blob>(
+      {url: `/media/${key}`, method: 'GET',
+        params,
+        responseType: 'blob'
+    },
+      options);
+    }
+  
+export const listStaffAnnouncements = (
+    params?: ListStaffAnnouncementsParams,
+ options?: SecondParameter<typeof sendRequest<PaginatedStaffAnnouncementList>>,) => {
+      return sendRequest<PaginatedStaffAnnouncementList>(
+      {url: `/staff/announcements`, method: 'GET',
+        params
+    },
+      options);
+    }
+  
+export const publishAnnouncement = (
+    newAnnouncementRequest: NewAnnouncementRequest,
+    headers?: PublishAnnouncementHeaders,
+ options?: SecondParameter<typeof sendRequest<StaffAnnouncement>>,) => {
+      return sendRequest<StaffAnnouncement>(
+      {url: `/staff/announcements`, method: 'POST',
+      headers: {'Content-Type': 'application/json', ...headers},
+      data: newAnnouncementRequest
+    },
+      options);
+    }
+  
+export const getStaffAnnouncement = (
+    id: string,
+ options?: SecondParameter<typeof sendRequest<StaffAnnouncement>>,) => {
+      return sendRequest<StaffAnnouncement>(
+      {url: `/staff/announcements/${id}`, method: 'GET'
+    },
+      options);
+    }
+  
+export const updateAnnouncement = (
+    id: string,
+    announcementContentRequest: AnnouncementContentRequest,
+ options?: SecondParameter<typeof sendRequest<StaffAnnouncement>>,) => {
+      return sendRequest<StaffAnnouncement>(
+      {url: `/staff/announcements/${id}`, method: 'PUT',
+      headers: {'Content-Type': 'application/json', },
+      data: announcementContentRequest
+    },
+      options);
+    }
+  
+export const deleteAnnouncement = (
+    id: string,
+ options?: SecondParameter<typeof sendRequest<void>>,) => {
+      return sendRequest<void>(
+      {url: `/staff/announcements/${id}`, method: 'DELETE'
+    },
+      options);
+    }
+  
+export const listAttendees = (
+    id: string,
+    params?: ListAttendeesParams,
+ options?: SecondParameter<typeof sendRequest<PaginatedAttendeeList>>,) => {
+      return sendRequest<PaginatedAttendeeList>(
+      {url: `/staff/announcements/${id}/attendees`, method: 'GET',
+        params
+    },
+      options);
+    }
+  
+export const cancelEvent = (
+    id: string,
+ options?: SecondParameter<typeof sendRequest<StaffAnnouncement>>,) => {
+      return sendRequest<StaffAnnouncement>(
+      {url: `/staff/announcements/${id}/cancel`, method: 'POST'
+    },
+      options);
+    }
+  
+export const pinAnnouncement = (
+    id: string,
+    pinRequest: PinRequest,
+ options?: SecondParameter<typeof sendRequest<StaffAnnouncement>>,) => {
+      return sendRequest<StaffAnnouncement>(
+      {url: `/staff/announcements/${id}/pin`, method: 'PUT',
+      headers: {'Content-Type': 'application/json', },
+      data: pinRequest
+    },
+      options);
+    }
+  
+export const listStaffCommunities = (
+    
+ options?: SecondParameter<typeof sendRequest<Community[]>>,) => {
+      return sendRequest<Community[]>(
+      {url: `/staff/communities`, method: 'GET'
+    },
+      options);
+    }
+  
+export const getAudience = (
+    id: string,
+ options?: SecondParameter<typeof sendRequest<Audience>>,) => {
+      return sendRequest<Audience>(
+      {url: `/staff/communities/${id}/audience`, method: 'GET'
+    },
+      options);
+    }
+  
+export type ListAnnouncementsResult = NonNullable<Awaited<ReturnType<typeof listAnnouncements>>>
+export type GetAnnouncementResult = NonNullable<Awaited<ReturnType<typeof getAnnouncement>>>
+export type GetCalendarFileResult = NonNullable<Awaited<ReturnType<typeof getCalendarFile>>>
+export type MarkAnnouncementReadResult = NonNullable<Awaited<ReturnType<typeof markAnnouncementRead>>>
+export type CreateRsvpResult = NonNullable<Awaited<ReturnType<typeof createRsvp>>>
+export type WithdrawRsvpResult = NonNullable<Awaited<ReturnType<typeof withdrawRsvp>>>
+export type CreateSignInChallengeResult = NonNullable<Awaited<ReturnType<typeof createSignInChallenge>>>
+export type RefreshAccessTokenResult = NonNullable<Awaited<ReturnType<typeof refreshAccessToken>>>
+export type SignInResult = NonNullable<Awaited<ReturnType<typeof signIn>>>
+export type SignOutResult = NonNullable<Awaited<ReturnType<typeof signOut>>>
+export type ListCommunitiesResult = NonNullable<Awaited<ReturnType<typeof listCommunities>>>
+export type GetMeResult = NonNullable<Awaited<ReturnType<typeof getMe>>>
+export type UpdateMeResult = NonNullable<Awaited<ReturnType<typeof updateMe>>>
+export type RegisterPushTokenResult = NonNullable<Awaited<ReturnType<typeof registerPushToken>>>
+export type UploadMediaResult = NonNullable<Awaited<ReturnType<typeof uploadMedia>>>
+export type DownloadMediaResult = NonNullable<Awaited<ReturnType<typeof downloadMedia>>>
+export type ListStaffAnnouncementsResult = NonNullable<Awaited<ReturnType<typeof listStaffAnnouncements>>>
+export type PublishAnnouncementResult = NonNullable<Awaited<ReturnType<typeof publishAnnouncement>>>
+export type GetStaffAnnouncementResult = NonNullable<Awaited<ReturnType<typeof getStaffAnnouncement>>>
+export type UpdateAnnouncementResult = NonNullable<Awaited<ReturnType<typeof updateAnnouncement>>>
+export type DeleteAnnouncementResult = NonNullable<Awaited<ReturnType<typeof deleteAnnouncement>>>
+export type ListAttendeesResult = NonNullable<Awaited<ReturnType<typeof listAttendees>>>
+export type CancelEventResult = NonNullable<Awaited<ReturnType<typeof cancelEvent>>>
+export type PinAnnouncementResult = NonNullable<Awaited<ReturnType<typeof pinAnnouncement>>>
+export type ListStaffCommunitiesResult = NonNullable<Awaited<ReturnType<typeof listStaffCommunities>>>
+export type GetAudienceResult = NonNullable<Awaited<ReturnType<typeof getAudience>>>
