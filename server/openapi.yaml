@@ -289,6 +289,53 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiErrorBody'
+  /documents:
+    get:
+      operationId: listDocumentSlots
+      tags:
+      - documents
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/DocumentSlot'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+    post:
+      operationId: submitDocument
+      tags:
+      - documents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewDocumentRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
   /me:
     get:
       operationId: getMe
@@ -716,6 +763,96 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiErrorBody'
+  /staff/documents/{id}:
+    get:
+      operationId: getDocumentReview
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this document.
+        required: true
+      tags:
+      - documents
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentReview'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/documents/{id}/accept:
+    post:
+      operationId: acceptDocument
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this document.
+        required: true
+      tags:
+      - documents
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentReview'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/documents/{id}/reject:
+    post:
+      operationId: rejectDocument
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this document.
+        required: true
+      tags:
+      - documents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentReview'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
 components:
   schemas:
     Announcement:
@@ -923,6 +1060,163 @@ components:
       - lat
       - lng
       - name
+    Decision:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        subjectId:
+          type: string
+          format: uuid
+          readOnly: true
+        action:
+          allOf:
+          - $ref: '#/components/schemas/DecisionAction'
+          readOnly: true
+        reason:
+          type: string
+          readOnly: true
+        staffName:
+          type: string
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - action
+      - createdAt
+      - id
+      - reason
+      - staffName
+      - subjectId
+    DecisionAction:
+      enum:
+      - approved
+      - rejected
+      - scheduled
+      - completed
+      - cancelled
+      - created
+      - voided
+      type: string
+    Document:
+      type: object
+      description: Needs `select_related("file")`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        type:
+          allOf:
+          - $ref: '#/components/schemas/DocumentType'
+          readOnly: true
+        leaseId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        file:
+          allOf:
+          - $ref: '#/components/schemas/MediaFile'
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/DocumentStatus'
+          readOnly: true
+        expiryDate:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        validity:
+          allOf:
+          - $ref: '#/components/schemas/DocumentValidity'
+          readOnly: true
+        note:
+          type: string
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - expiryDate
+      - file
+      - id
+      - leaseId
+      - note
+      - status
+      - type
+      - validity
+    DocumentReview:
+      type: object
+      properties:
+        document:
+          $ref: '#/components/schemas/Document'
+        owner:
+          $ref: '#/components/schemas/Person'
+        ownerNationality:
+          type: string
+        decision:
+          allOf:
+          - $ref: '#/components/schemas/Decision'
+          nullable: true
+      required:
+      - decision
+      - document
+      - owner
+      - ownerNationality
+    DocumentSlot:
+      type: object
+      properties:
+        type:
+          $ref: '#/components/schemas/DocumentType'
+        leaseId:
+          type: string
+          format: uuid
+          nullable: true
+        unitCode:
+          type: string
+          nullable: true
+        governingDocument:
+          allOf:
+          - $ref: '#/components/schemas/Document'
+          nullable: true
+        rejectedDocument:
+          allOf:
+          - $ref: '#/components/schemas/Document'
+          nullable: true
+      required:
+      - governingDocument
+      - leaseId
+      - rejectedDocument
+      - type
+      - unitCode
+    DocumentStatus:
+      enum:
+      - pending
+      - accepted
+      - rejected
+      type: string
+    DocumentType:
+      enum:
+      - passport
+      - visa
+      - emirates_id
+      - contract
+      - other
+      type: string
+    DocumentValidity:
+      enum:
+      - valid
+      - expiring
+      - expired
+      type: string
     MediaContext:
       enum:
       - unit
@@ -997,6 +1291,25 @@ components:
       - communityId
       - kind
       - title
+    NewDocumentRequest:
+      type: object
+      properties:
+        type:
+          $ref: '#/components/schemas/DocumentType'
+        fileKey:
+          type: string
+          format: uuid
+        leaseId:
+          type: string
+          format: uuid
+          nullable: true
+        expiryDate:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - fileKey
+      - type
     PaginatedAnnouncementList:
       type: object
       required:
@@ -1092,6 +1405,15 @@ components:
           maxLength: 255
       required:
       - token
+    ReasonRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 500
+      required:
+      - reason
     Role:
       enum:
       - prospect

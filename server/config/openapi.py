@@ -7,6 +7,7 @@ ENUM_PATHS = [
     "fareej.decisions.models.DecisionAction",
     "fareej.documents.models.DocumentStatus",
     "fareej.documents.models.DocumentType",
+    "fareej.documents.models.DocumentValidity",
     "fareej.enquiries.models.EnquiryStatus",
     "fareej.leases.models.LeaseStatus",
     "fareej.leases.models.MoveStatus",
