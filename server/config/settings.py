@@ -6,14 +6,24 @@ from typing import Any
 
 import django_stubs_ext
 import environ
+from django.core.exceptions import ImproperlyConfigured
 
 from config.openapi import SPECTACULAR_SETTINGS as SPECTACULAR_SETTINGS
 
 django_stubs_ext.monkeypatch()
 env = environ.Env()
 
+
+def get_required_variable(name: str) -> str:
+    """Return the variable `name`. A blank secret is no secret, so it counts as missing."""
+    value: str = env.str(name, default="")
+    if not value.strip():
+        raise ImproperlyConfigured(f"Set the {name} environment variable")
+    return value
+
+
 BASE_DIR = Path(__file__).resolve().parent.parent
-SECRET_KEY = env.str("SECRET_KEY")
+SECRET_KEY = get_required_variable("SECRET_KEY")
 ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
 ROOT_URLCONF = "config.urls"
 AUTH_USER_MODEL = "accounts.User"
@@ -25,7 +35,7 @@ APPEND_SLASH = False
 
 INSTALLED_APPS = [
     "fareej.back_office",
-    "django.contrib.admin",
+    "django.contrib.admin.apps.SimpleAdminConfig",
     "django.contrib.auth",
     "django.contrib.contenttypes",
     "django.contrib.messages",
@@ -88,15 +98,18 @@ TEMPLATES = [
 # Transport security. The reverse proxy terminates TLS and sets the forwarding headers.
 SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https")
 SECURE_SSL_REDIRECT = True
+SECURE_REDIRECT_EXEMPT = [r"^health/"]
 SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
 SECURE_HSTS_INCLUDE_SUBDOMAINS = True
 SECURE_HSTS_PRELOAD = True
 SESSION_COOKIE_SECURE = True
+SESSION_COOKIE_AGE = 12 * 60 * 60
 CSRF_COOKIE_SECURE = True
 DATA_UPLOAD_MAX_MEMORY_SIZE = 256 * 1024
 
 # PostgreSQL and Redis
 DATABASES = {"default": {**env.db("DATABASE_URL"), "CONN_MAX_AGE": 600, "CONN_HEALTH_CHECKS": True}}
+DATABASES["default"].setdefault("OPTIONS", {}).setdefault("connect_timeout", 5)
 # Rate limits use this cache. It is in PostgreSQL so that requests do not depend on Redis.
 CACHES = {
     "default": {
@@ -105,7 +118,7 @@ CACHES = {
         "OPTIONS": {"MAX_ENTRIES": 10_000},
     }
 }
-REDIS_URL = env.str("REDIS_URL")
+REDIS_URL = get_required_variable("REDIS_URL")
 # Installations that share a Redis server need different prefixes.
 REDIS_PREFIX = env.str("REDIS_PREFIX", default="fareej")
 CHANNEL_LAYERS = {
@@ -118,22 +131,29 @@ CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": f"{REDIS_PREFIX}:"}
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_IGNORE_RESULT = True
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 
 # Files
 STATIC_URL = "/static/"
 STATIC_ROOT = env.str("STATIC_ROOT", default=str(BASE_DIR / "staticfiles"))
 S3_BUCKET = env.str("S3_BUCKET", default="")
-MEDIA_ROOT = "" if S3_BUCKET else env.str("MEDIA_ROOT")
+MEDIA_ROOT = "" if S3_BUCKET else get_required_variable("MEDIA_ROOT")
 STORAGES: dict[str, dict[str, Any]] = {
     "default": {"BACKEND": "django.core.files.storage.FileSystemStorage"},
     "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
 }
 if S3_BUCKET:
+    from botocore.config import Config
+
     STORAGES["default"] = {
         "BACKEND": "storages.backends.s3.S3Storage",
         "OPTIONS": {
             "bucket_name": S3_BUCKET,
             "endpoint_url": env.str("S3_ENDPOINT_URL", default=None),
+            # Two attempts end within the app's 15-second timeout.
+            "client_config": Config(
+                connect_timeout=2, read_timeout=5, retries={"total_max_attempts": 2}
+            ),
         },
     }
 
@@ -146,7 +166,11 @@ REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_PAGINATION_CLASS": "fareej.core.pagination.PagePagination",
     "DEFAULT_FILTER_BACKENDS": ["django_filters.rest_framework.DjangoFilterBackend"],
     "DEFAULT_SCHEMA_CLASS": "fareej.core.schema.ErrorAwareSchema",
-    "DEFAULT_THROTTLE_RATES": {"sign_in": "60/minute", "upload": "120/hour"},
+    "DEFAULT_THROTTLE_RATES": {
+        "back_office_sign_in": "20/hour",
+        "sign_in": "60/minute",
+        "upload": "120/hour",
+    },
     "EXCEPTION_HANDLER": "fareej.core.error_handlers.handle_api_exception",
     "NUM_PROXIES": env.int("PROXY_COUNT", default=1),
     "TEST_REQUEST_DEFAULT_FORMAT": "json",
@@ -154,8 +178,8 @@ REST_FRAMEWORK: dict[str, Any] = {
 }
 
 # Sign-in
-OIDC_ISSUER = env.str("OIDC_ISSUER")
-OIDC_CLIENT_ID = env.str("OIDC_CLIENT_ID")
+OIDC_ISSUER = get_required_variable("OIDC_ISSUER")
+OIDC_CLIENT_ID = get_required_variable("OIDC_CLIENT_ID")
 SOCIALACCOUNT_REQUESTS_TIMEOUT = 3
 SOCIALACCOUNT_PROVIDERS = {
     "openid_connect": {
@@ -191,22 +215,28 @@ AUTH_PASSWORD_VALIDATORS = [
 
 # Payments
 PAYMENT_PROVIDER = "fareej.payments.stripe_provider.StripeProvider"
-STRIPE_SECRET_KEY = env.str("STRIPE_SECRET_KEY")
-STRIPE_PUBLISHABLE_KEY = env.str("STRIPE_PUBLISHABLE_KEY")
-STRIPE_WEBHOOK_SECRET = env.str("STRIPE_WEBHOOK_SECRET")
+STRIPE_API_URL = env.str("STRIPE_API_URL", default="https://api.stripe.com")
+STRIPE_SECRET_KEY = get_required_variable("STRIPE_SECRET_KEY")
+STRIPE_PUBLISHABLE_KEY = get_required_variable("STRIPE_PUBLISHABLE_KEY")
+STRIPE_WEBHOOK_SECRET = get_required_variable("STRIPE_WEBHOOK_SECRET")
 
 # Push and mail
 NOTIFIER = "fareej.notifications.expo_notifier.ExpoNotifier"
 EXPO_ACCESS_TOKEN = env.str("EXPO_ACCESS_TOKEN", default="")
 globals().update(env.email("EMAIL_URL"))
 EMAIL_TIMEOUT = 10
-DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL")
+DEFAULT_FROM_EMAIL = get_required_variable("DEFAULT_FROM_EMAIL")
 
 LOGGING = {
     "version": 1,
     "disable_existing_loggers": False,
-    "formatters": {"plain": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
-    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
+    "formatters": {
+        "redacting": {
+            "class": "fareej.core.log_redaction.RedactingFormatter",
+            "format": "%(asctime)s %(levelname)s %(name)s %(message)s",
+        }
+    },
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "redacting"}},
     "root": {"handlers": ["console"], "level": "WARNING"},
     "loggers": {"django": {"handlers": [], "level": "WARNING"}},
 }

@@ -1,6 +1,8 @@
 from django.contrib import admin
 from django.urls import include, path
 
+from fareej.core import health
+
 API_APPS = [
     "accounts",
     "amenities",
@@ -21,6 +23,8 @@ API_APPS = [
 
 urlpatterns = [
     path("admin/", admin.site.urls),
+    path("health/api", health.check_api),
+    path("health/jobs", health.check_jobs),
     *(path("api/v1/", include(f"fareej.{app}.urls")) for app in API_APPS),
 ]
 

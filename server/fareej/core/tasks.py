@@ -3,6 +3,7 @@ from datetime import timedelta
 from django.core.management import call_command
 from django.utils import timezone
 
+from fareej.core.health import HEARTBEAT_INTERVAL, record_heartbeat
 from fareej.core.jobs import schedule_job
 from fareej.core.models import IdempotencyRecord
 
@@ -16,3 +17,4 @@ def delete_expired_records() -> None:
 
 
 schedule_job(delete_expired_records, interval=timedelta(hours=6))
+schedule_job(record_heartbeat, interval=HEARTBEAT_INTERVAL)
