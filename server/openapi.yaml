@@ -4,6 +4,120 @@ info:
   version: '1'
   description: Amounts are integer fils. Dates follow the Asia/Dubai calendar.
 paths:
+  /amenities:
+    get:
+      operationId: listAmenities
+      tags:
+      - amenities
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Amenity'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /amenities/{id}:
+    get:
+      operationId: getAmenity
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this amenity.
+        required: true
+      tags:
+      - amenities
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Amenity'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /amenities/{id}/booking-options:
+    get:
+      operationId: getBookingOptions
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this amenity.
+        required: true
+      tags:
+      - amenities
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BookingOptions'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /amenities/{id}/slots:
+    get:
+      operationId: listSlots
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this amenity.
+        required: true
+      tags:
+      - amenities
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/SlotAvailability'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
   /announcements:
     get:
       operationId: listAnnouncements
@@ -267,6 +381,90 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiErrorBody'
+  /bookings:
+    get:
+      operationId: listBookings
+      parameters:
+      - in: query
+        name: isUpcoming
+        schema:
+          type: boolean
+      - name: page
+        required: false
+        in: query
+        description: A page number within the paginated result set.
+        schema:
+          type: integer
+      tags:
+      - amenities
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedBookingList'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+    post:
+      operationId: createBooking
+      tags:
+      - amenities
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewBookingRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Booking'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /bookings/{id}/cancel:
+    post:
+      operationId: cancelBooking
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this booking.
+        required: true
+      tags:
+      - amenities
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Booking'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
   /communities:
     get:
       operationId: listCommunities
@@ -454,6 +652,332 @@ paths:
               schema:
                 type: string
                 format: binary
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/amenities:
+    get:
+      operationId: listStaffAmenities
+      parameters:
+      - in: query
+        name: communityId
+        schema:
+          type: string
+          format: uuid
+      - name: page
+        required: false
+        in: query
+        description: A page number within the paginated result set.
+        schema:
+          type: integer
+      tags:
+      - amenities
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedStaffAmenityList'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+    post:
+      operationId: createAmenity
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A repeated request with the same key returns the record that
+          the first created.
+      tags:
+      - amenities
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewAmenityRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffAmenity'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/amenities/{id}:
+    get:
+      operationId: getStaffAmenity
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this amenity.
+        required: true
+      tags:
+      - amenities
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffAmenity'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+    put:
+      operationId: updateAmenity
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this amenity.
+        required: true
+      tags:
+      - amenities
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AmenityDetailsRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffAmenity'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/amenities/{id}/bookings:
+    get:
+      operationId: listDayBookings
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this amenity.
+        required: true
+      - name: page
+        required: false
+        in: query
+        description: A page number within the paginated result set.
+        schema:
+          type: integer
+      tags:
+      - amenities
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedStaffBookingList'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/amenities/{id}/closure-impact:
+    get:
+      operationId: getClosureImpact
+      parameters:
+      - in: query
+        name: end
+        schema:
+          type: string
+          format: date-time
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this amenity.
+        required: true
+      - in: query
+        name: start
+        schema:
+          type: string
+          format: date-time
+        required: true
+      tags:
+      - amenities
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClosureImpact'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/amenities/{id}/closures:
+    get:
+      operationId: listClosures
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this amenity.
+        required: true
+      tags:
+      - amenities
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Closure'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+    post:
+      operationId: createClosure
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A repeated request with the same key returns the record that
+          the first created.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this amenity.
+        required: true
+      tags:
+      - amenities
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewClosureRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Closure'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/amenities/slot-preview:
+    get:
+      operationId: previewSlots
+      parameters:
+      - in: query
+        name: closeTime
+        schema:
+          type: string
+          format: time
+        description: A value at or before the opening time means the next day.
+        required: true
+      - in: query
+        name: gapMinutes
+        schema:
+          type: integer
+          maximum: 240
+          minimum: 0
+          default: 60
+      - in: query
+        name: openTime
+        schema:
+          type: string
+          format: time
+        required: true
+      - in: query
+        name: slotMinutes
+        schema:
+          type: integer
+          maximum: 720
+          minimum: 15
+        required: true
+      tags:
+      - amenities
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Slot'
           description: ''
         default:
           description: An error.
@@ -714,6 +1238,30 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiErrorBody'
+  /staff/closures/{id}:
+    delete:
+      operationId: deleteClosure
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this closure.
+        required: true
+      tags:
+      - amenities
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
   /staff/communities:
     get:
       operationId: listStaffCommunities
@@ -855,6 +1403,93 @@ paths:
                 $ref: '#/components/schemas/ApiErrorBody'
 components:
   schemas:
+    Amenity:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        communityId:
+          type: string
+          format: uuid
+          readOnly: true
+        communityName:
+          type: string
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        photoKey:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        openTime:
+          type: string
+          format: time
+          readOnly: true
+        closeTime:
+          type: string
+          format: time
+          readOnly: true
+        slotMinutes:
+          type: integer
+          readOnly: true
+        gapMinutes:
+          type: integer
+          readOnly: true
+        capacity:
+          type: integer
+          readOnly: true
+      required:
+      - capacity
+      - closeTime
+      - communityId
+      - communityName
+      - gapMinutes
+      - id
+      - name
+      - openTime
+      - photoKey
+      - slotMinutes
+    AmenityDetailsRequest:
+      type: object
+      properties:
+        openTime:
+          type: string
+          format: time
+        closeTime:
+          type: string
+          format: time
+          description: A value at or before the opening time means the next day.
+        slotMinutes:
+          type: integer
+          maximum: 720
+          minimum: 15
+        gapMinutes:
+          type: integer
+          maximum: 240
+          minimum: 0
+          default: 60
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        photoKey:
+          type: string
+          format: uuid
+          nullable: true
+        capacity:
+          type: integer
+          maximum: 500
+          minimum: 1
+      required:
+      - capacity
+      - closeTime
+      - name
+      - openTime
+      - slotMinutes
     Announcement:
       type: object
       properties:
@@ -1027,6 +1662,71 @@ components:
       required:
       - notifiedCount
       - readerCount
+    Booking:
+      type: object
+      description: Needs `select_related("amenity__community")`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        amenityId:
+          type: string
+          format: uuid
+          readOnly: true
+        amenityName:
+          type: string
+          readOnly: true
+        communityName:
+          type: string
+          readOnly: true
+        start:
+          type: string
+          format: date-time
+          readOnly: true
+        end:
+          type: string
+          format: date-time
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/BookingStatus'
+          readOnly: true
+        closureReason:
+          type: string
+          readOnly: true
+        cancellationDeadline:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - amenityId
+      - amenityName
+      - cancellationDeadline
+      - closureReason
+      - communityName
+      - end
+      - id
+      - start
+      - status
+    BookingOptions:
+      type: object
+      properties:
+        bookableDates:
+          type: array
+          items:
+            type: string
+            format: date
+        hasReachedBookingLimit:
+          type: boolean
+      required:
+      - bookableDates
+      - hasReachedBookingLimit
+    BookingStatus:
+      enum:
+      - confirmed
+      - cancelled
+      type: string
     CalendarFile:
       type: object
       properties:
@@ -1035,6 +1735,37 @@ components:
           description: An RFC 5545 file.
       required:
       - content
+    Closure:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        start:
+          type: string
+          format: date-time
+          readOnly: true
+        end:
+          type: string
+          format: date-time
+          readOnly: true
+        reason:
+          type: string
+          readOnly: true
+      required:
+      - end
+      - id
+      - reason
+      - start
+    ClosureImpact:
+      type: object
+      properties:
+        bookingCount:
+          type: integer
+          description: Bookings that the closure would cancel.
+      required:
+      - bookingCount
     Community:
       type: object
       properties:
@@ -1246,6 +1977,47 @@ components:
       - mimeType
       - name
       - sizeBytes
+    NewAmenityRequest:
+      type: object
+      properties:
+        openTime:
+          type: string
+          format: time
+        closeTime:
+          type: string
+          format: time
+          description: A value at or before the opening time means the next day.
+        slotMinutes:
+          type: integer
+          maximum: 720
+          minimum: 15
+        gapMinutes:
+          type: integer
+          maximum: 240
+          minimum: 0
+          default: 60
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        photoKey:
+          type: string
+          format: uuid
+          nullable: true
+        capacity:
+          type: integer
+          maximum: 500
+          minimum: 1
+        communityId:
+          type: string
+          format: uuid
+      required:
+      - capacity
+      - closeTime
+      - communityId
+      - name
+      - openTime
+      - slotMinutes
     NewAnnouncementRequest:
       type: object
       properties:
@@ -1291,6 +2063,35 @@ components:
       - communityId
       - kind
       - title
+    NewBookingRequest:
+      type: object
+      properties:
+        amenityId:
+          type: string
+          format: uuid
+        start:
+          type: string
+          format: date-time
+      required:
+      - amenityId
+      - start
+    NewClosureRequest:
+      type: object
+      properties:
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 120
+      required:
+      - end
+      - reason
+      - start
     NewDocumentRequest:
       type: object
       properties:
@@ -1342,6 +2143,38 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Attendee'
+    PaginatedBookingList:
+      type: object
+      required:
+      - count
+      - nextPage
+      - results
+      properties:
+        count:
+          type: integer
+        nextPage:
+          type: integer
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Booking'
+    PaginatedStaffAmenityList:
+      type: object
+      required:
+      - count
+      - nextPage
+      - results
+      properties:
+        count:
+          type: integer
+        nextPage:
+          type: integer
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StaffAmenity'
     PaginatedStaffAnnouncementList:
       type: object
       required:
@@ -1358,6 +2191,22 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/StaffAnnouncement'
+    PaginatedStaffBookingList:
+      type: object
+      required:
+      - count
+      - nextPage
+      - results
+      properties:
+        count:
+          type: integer
+        nextPage:
+          type: integer
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StaffBooking'
     PatchedProfileRequest:
       type: object
       properties:
@@ -1469,6 +2318,108 @@ components:
           maxLength: 255
       required:
       - refresh
+    Slot:
+      type: object
+      properties:
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+      required:
+      - end
+      - start
+    SlotAvailability:
+      type: object
+      properties:
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        status:
+          $ref: '#/components/schemas/SlotStatus'
+        remainingCapacity:
+          type: integer
+        closureReason:
+          type: string
+        cancellationDeadline:
+          type: string
+          format: date-time
+      required:
+      - cancellationDeadline
+      - closureReason
+      - end
+      - remainingCapacity
+      - start
+      - status
+    SlotStatus:
+      enum:
+      - available
+      - full
+      - booked
+      - closed
+      type: string
+    StaffAmenity:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        communityId:
+          type: string
+          format: uuid
+          readOnly: true
+        communityName:
+          type: string
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        photoKey:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        openTime:
+          type: string
+          format: time
+          readOnly: true
+        closeTime:
+          type: string
+          format: time
+          readOnly: true
+        slotMinutes:
+          type: integer
+          readOnly: true
+        gapMinutes:
+          type: integer
+          readOnly: true
+        capacity:
+          type: integer
+          readOnly: true
+        todayBookingCount:
+          type: integer
+          readOnly: true
+        isClosed:
+          type: boolean
+          readOnly: true
+      required:
+      - capacity
+      - closeTime
+      - communityId
+      - communityName
+      - gapMinutes
+      - id
+      - isClosed
+      - name
+      - openTime
+      - photoKey
+      - slotMinutes
+      - todayBookingCount
     StaffAnnouncement:
       type: object
       properties:
@@ -1549,6 +2500,30 @@ components:
       - rsvpCount
       - title
       - venue
+    StaffBooking:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        user:
+          allOf:
+          - $ref: '#/components/schemas/Person'
+          readOnly: true
+        start:
+          type: string
+          format: date-time
+          readOnly: true
+        end:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - end
+      - id
+      - start
+      - user
     TokenRefresh:
       type: object
       properties:

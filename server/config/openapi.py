@@ -2,6 +2,7 @@
 
 ENUM_PATHS = [
     "fareej.accounts.models.Role",
+    "fareej.amenities.availability.SlotStatus",
     "fareej.amenities.models.BookingStatus",
     "fareej.communities.models.UnitStatus",
     "fareej.decisions.models.DecisionAction",
