@@ -534,6 +534,231 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiErrorBody'
+  /enquiries:
+    get:
+      operationId: listEnquiries
+      description: The caller's own enquiries.
+      parameters:
+      - in: query
+        name: isUnread
+        schema:
+          type: boolean
+      - name: page
+        required: false
+        in: query
+        description: A page number within the paginated result set.
+        schema:
+          type: integer
+      tags:
+      - enquiries
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedEnquiryList'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+    post:
+      operationId: createEnquiry
+      description: The caller's own enquiries.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A repeated request with the same key returns the record that
+          the first created.
+      tags:
+      - enquiries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewEnquiryRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Enquiry'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /enquiries/{id}:
+    get:
+      operationId: getEnquiry
+      description: The caller's own enquiries.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this enquiry.
+        required: true
+      tags:
+      - enquiries
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Enquiry'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /enquiries/{id}/close:
+    post:
+      operationId: closeEnquiry
+      description: The caller's own enquiries.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this enquiry.
+        required: true
+      tags:
+      - enquiries
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Enquiry'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /enquiries/{id}/messages:
+    get:
+      operationId: listEnquiryMessages
+      description: Messages, newest first.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this enquiry.
+        required: true
+      - name: page
+        required: false
+        in: query
+        description: A page number within the paginated result set.
+        schema:
+          type: integer
+      tags:
+      - enquiries
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMessageList'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+    post:
+      operationId: addEnquiryMessage
+      description: The caller's own enquiries.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A repeated request with the same key returns the record that
+          the first created.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this enquiry.
+        required: true
+      tags:
+      - enquiries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewMessageRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /enquiries/{id}/read:
+    put:
+      operationId: markEnquiryRead
+      description: The caller's own enquiries.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this enquiry.
+        required: true
+      tags:
+      - enquiries
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
   /me:
     get:
       operationId: getMe
@@ -1401,6 +1626,768 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiErrorBody'
+  /staff/enquiries:
+    get:
+      operationId: listStaffEnquiries
+      description: The enquiries of the caller's communities.
+      parameters:
+      - name: page
+        required: false
+        in: query
+        description: A page number within the paginated result set.
+        schema:
+          type: integer
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - answered
+          - closed
+          - open
+      tags:
+      - enquiries
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedStaffEnquiryList'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/enquiries/{id}:
+    get:
+      operationId: getStaffEnquiry
+      description: The enquiries of the caller's communities.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this enquiry.
+        required: true
+      tags:
+      - enquiries
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffEnquiry'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/enquiries/{id}/close:
+    post:
+      operationId: closeStaffEnquiry
+      description: The enquiries of the caller's communities.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this enquiry.
+        required: true
+      tags:
+      - enquiries
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffEnquiry'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/enquiries/{id}/messages:
+    get:
+      operationId: listStaffEnquiryMessages
+      description: Messages, newest first.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this enquiry.
+        required: true
+      - name: page
+        required: false
+        in: query
+        description: A page number within the paginated result set.
+        schema:
+          type: integer
+      tags:
+      - enquiries
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMessageList'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+    post:
+      operationId: addStaffEnquiryMessage
+      description: The enquiries of the caller's communities.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A repeated request with the same key returns the record that
+          the first created.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this enquiry.
+        required: true
+      tags:
+      - enquiries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewMessageRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/tickets:
+    get:
+      operationId: listStaffTickets
+      description: The maintenance requests of the caller's communities.
+      parameters:
+      - in: query
+        name: assignedToMe
+        schema:
+          type: boolean
+      - in: query
+        name: communityId
+        schema:
+          type: string
+          format: uuid
+      - name: page
+        required: false
+        in: query
+        description: A page number within the paginated result set.
+        schema:
+          type: integer
+      - in: query
+        name: search
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - assigned
+          - cancelled
+          - closed
+          - in_progress
+          - open
+          - resolved
+      - in: query
+        name: unresolvedOnly
+        schema:
+          type: boolean
+        description: Open, assigned or in progress.
+      tags:
+      - tickets
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedStaffTicketSummaryList'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/tickets/{id}:
+    get:
+      operationId: getStaffTicket
+      description: The maintenance requests of the caller's communities.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this ticket.
+        required: true
+      tags:
+      - tickets
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffTicket'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/tickets/{id}/assignee:
+    put:
+      operationId: assignTicket
+      description: The maintenance requests of the caller's communities.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this ticket.
+        required: true
+      tags:
+      - tickets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TicketAssignmentRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffTicket'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/tickets/{id}/assignees:
+    get:
+      operationId: listTicketAssignees
+      description: The maintenance requests of the caller's communities.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this ticket.
+        required: true
+      tags:
+      - tickets
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Assignee'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/tickets/{id}/cancel:
+    post:
+      operationId: cancelStaffTicket
+      description: The maintenance requests of the caller's communities.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this ticket.
+        required: true
+      tags:
+      - tickets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffTicket'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/tickets/{id}/comments:
+    get:
+      operationId: listStaffTicketComments
+      description: Messages, newest first.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this ticket.
+        required: true
+      - name: page
+        required: false
+        in: query
+        description: A page number within the paginated result set.
+        schema:
+          type: integer
+      tags:
+      - tickets
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMessageList'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+    post:
+      operationId: addStaffTicketComment
+      description: The maintenance requests of the caller's communities.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A repeated request with the same key returns the record that
+          the first created.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this ticket.
+        required: true
+      tags:
+      - tickets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewMessageRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/tickets/{id}/resolve:
+    post:
+      operationId: resolveTicket
+      description: The maintenance requests of the caller's communities.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this ticket.
+        required: true
+      tags:
+      - tickets
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffTicket'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/tickets/{id}/start:
+    post:
+      operationId: startTicket
+      description: The maintenance requests of the caller's communities.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this ticket.
+        required: true
+      tags:
+      - tickets
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffTicket'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /tickets:
+    get:
+      operationId: listTickets
+      description: The caller's own maintenance requests.
+      parameters:
+      - in: query
+        name: isFinished
+        schema:
+          type: boolean
+        description: Closed or cancelled.
+      - name: page
+        required: false
+        in: query
+        description: A page number within the paginated result set.
+        schema:
+          type: integer
+      tags:
+      - tickets
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTicketSummaryList'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+    post:
+      operationId: createTicket
+      description: The caller's own maintenance requests.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A repeated request with the same key returns the record that
+          the first created.
+      tags:
+      - tickets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewTicketRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ticket'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /tickets/{id}:
+    get:
+      operationId: getTicket
+      description: The caller's own maintenance requests.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this ticket.
+        required: true
+      tags:
+      - tickets
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ticket'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /tickets/{id}/cancel:
+    post:
+      operationId: cancelTicket
+      description: The caller's own maintenance requests.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this ticket.
+        required: true
+      tags:
+      - tickets
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ticket'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /tickets/{id}/comments:
+    get:
+      operationId: listTicketComments
+      description: Messages, newest first.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this ticket.
+        required: true
+      - name: page
+        required: false
+        in: query
+        description: A page number within the paginated result set.
+        schema:
+          type: integer
+      tags:
+      - tickets
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMessageList'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+    post:
+      operationId: addTicketComment
+      description: The caller's own maintenance requests.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A repeated request with the same key returns the record that
+          the first created.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this ticket.
+        required: true
+      tags:
+      - tickets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewMessageRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /tickets/{id}/rating:
+    put:
+      operationId: rateTicket
+      description: The caller's own maintenance requests.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this ticket.
+        required: true
+      tags:
+      - tickets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TicketRatingRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ticket'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /tickets/{id}/reopen:
+    post:
+      operationId: reopenTicket
+      description: The caller's own maintenance requests.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this ticket.
+        required: true
+      tags:
+      - tickets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewMessageRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ticket'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
 components:
   schemas:
     Amenity:
@@ -1632,6 +2619,19 @@ components:
       - code
       - fieldErrors
       - message
+    Assignee:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        fullName:
+          type: string
+          readOnly: true
+      required:
+      - fullName
+      - id
     Attendee:
       type: object
       properties:
@@ -1948,6 +2948,52 @@ components:
       - expiring
       - expired
       type: string
+    Enquiry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        subject:
+          type: string
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/EnquiryStatus'
+          readOnly: true
+        communityName:
+          type: string
+          readOnly: true
+        unitCode:
+          type: string
+          readOnly: true
+          nullable: true
+        lastMessageAt:
+          type: string
+          format: date-time
+          readOnly: true
+        lastMessagePreview:
+          type: string
+          readOnly: true
+        isUnread:
+          type: boolean
+          readOnly: true
+      required:
+      - communityName
+      - id
+      - isUnread
+      - lastMessageAt
+      - lastMessagePreview
+      - status
+      - subject
+      - unitCode
+    EnquiryStatus:
+      enum:
+      - open
+      - answered
+      - closed
+      type: string
     MediaContext:
       enum:
       - unit
@@ -1977,6 +3023,29 @@ components:
       - mimeType
       - name
       - sizeBytes
+    Message:
+      type: object
+      description: A ticket comment or an enquiry message. Needs `select_related("author")`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        authorId:
+          type: string
+          format: uuid
+        authorName:
+          type: string
+        body:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - authorId
+      - authorName
+      - body
+      - createdAt
+      - id
     NewAmenityRequest:
       type: object
       properties:
@@ -2111,6 +3180,65 @@ components:
       required:
       - fileKey
       - type
+    NewEnquiryRequest:
+      type: object
+      description: Takes exactly one of `leaseId` and `communityId`.
+      properties:
+        body:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        subject:
+          type: string
+          minLength: 1
+          maxLength: 120
+        leaseId:
+          type: string
+          format: uuid
+        communityId:
+          type: string
+          format: uuid
+      required:
+      - body
+      - subject
+    NewMessageRequest:
+      type: object
+      properties:
+        body:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - body
+    NewTicketRequest:
+      type: object
+      properties:
+        leaseId:
+          type: string
+          format: uuid
+        scope:
+          $ref: '#/components/schemas/TicketScope'
+        category:
+          $ref: '#/components/schemas/TicketCategory'
+        description:
+          type: string
+          minLength: 10
+          maxLength: 1000
+        photoKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5
+        visitWindow:
+          $ref: '#/components/schemas/VisitWindow'
+      required:
+      - category
+      - description
+      - leaseId
+      - photoKeys
+      - scope
+      - visitWindow
     PaginatedAnnouncementList:
       type: object
       required:
@@ -2159,6 +3287,38 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Booking'
+    PaginatedEnquiryList:
+      type: object
+      required:
+      - count
+      - nextPage
+      - results
+      properties:
+        count:
+          type: integer
+        nextPage:
+          type: integer
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Enquiry'
+    PaginatedMessageList:
+      type: object
+      required:
+      - count
+      - nextPage
+      - results
+      properties:
+        count:
+          type: integer
+        nextPage:
+          type: integer
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
     PaginatedStaffAmenityList:
       type: object
       required:
@@ -2207,6 +3367,54 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/StaffBooking'
+    PaginatedStaffEnquiryList:
+      type: object
+      required:
+      - count
+      - nextPage
+      - results
+      properties:
+        count:
+          type: integer
+        nextPage:
+          type: integer
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StaffEnquiry'
+    PaginatedStaffTicketSummaryList:
+      type: object
+      required:
+      - count
+      - nextPage
+      - results
+      properties:
+        count:
+          type: integer
+        nextPage:
+          type: integer
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StaffTicketSummary'
+    PaginatedTicketSummaryList:
+      type: object
+      required:
+      - count
+      - nextPage
+      - results
+      properties:
+        count:
+          type: integer
+        nextPage:
+          type: integer
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TicketSummary'
     PatchedProfileRequest:
       type: object
       properties:
@@ -2524,6 +3732,424 @@ components:
       - id
       - start
       - user
+    StaffEnquiry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        subject:
+          type: string
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/EnquiryStatus'
+          readOnly: true
+        communityName:
+          type: string
+          readOnly: true
+        unitCode:
+          type: string
+          readOnly: true
+          nullable: true
+        lastMessageAt:
+          type: string
+          format: date-time
+          readOnly: true
+        lastMessagePreview:
+          type: string
+          readOnly: true
+        user:
+          allOf:
+          - $ref: '#/components/schemas/Person'
+          readOnly: true
+      required:
+      - communityName
+      - id
+      - lastMessageAt
+      - lastMessagePreview
+      - status
+      - subject
+      - unitCode
+      - user
+    StaffTicket:
+      type: object
+      description: A ticket with its resident and its status changes, oldest first.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        reference:
+          type: integer
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/TicketStatus'
+          readOnly: true
+        scope:
+          allOf:
+          - $ref: '#/components/schemas/TicketScope'
+          readOnly: true
+        category:
+          allOf:
+          - $ref: '#/components/schemas/TicketCategory'
+          readOnly: true
+        description:
+          type: string
+          readOnly: true
+        photoKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+        visitWindow:
+          allOf:
+          - $ref: '#/components/schemas/VisitWindow'
+          readOnly: true
+        communityName:
+          type: string
+          readOnly: true
+        unitCode:
+          type: string
+          readOnly: true
+          nullable: true
+        assigneeName:
+          type: string
+          readOnly: true
+          nullable: true
+        rating:
+          type: integer
+          readOnly: true
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        user:
+          allOf:
+          - $ref: '#/components/schemas/Person'
+          readOnly: true
+        assigneeId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/TicketEvent'
+          readOnly: true
+      required:
+      - assigneeId
+      - assigneeName
+      - category
+      - communityName
+      - createdAt
+      - description
+      - events
+      - id
+      - photoKeys
+      - rating
+      - reference
+      - scope
+      - status
+      - unitCode
+      - user
+      - visitWindow
+    StaffTicketSummary:
+      type: object
+      description: A ticket with its resident.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        reference:
+          type: integer
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/TicketStatus'
+          readOnly: true
+        scope:
+          allOf:
+          - $ref: '#/components/schemas/TicketScope'
+          readOnly: true
+        category:
+          allOf:
+          - $ref: '#/components/schemas/TicketCategory'
+          readOnly: true
+        description:
+          type: string
+          readOnly: true
+        photoKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+        visitWindow:
+          allOf:
+          - $ref: '#/components/schemas/VisitWindow'
+          readOnly: true
+        communityName:
+          type: string
+          readOnly: true
+        unitCode:
+          type: string
+          readOnly: true
+          nullable: true
+        assigneeName:
+          type: string
+          readOnly: true
+          nullable: true
+        rating:
+          type: integer
+          readOnly: true
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        user:
+          allOf:
+          - $ref: '#/components/schemas/Person'
+          readOnly: true
+        assigneeId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+      required:
+      - assigneeId
+      - assigneeName
+      - category
+      - communityName
+      - createdAt
+      - description
+      - id
+      - photoKeys
+      - rating
+      - reference
+      - scope
+      - status
+      - unitCode
+      - user
+      - visitWindow
+    Ticket:
+      type: object
+      description: A ticket with its status changes, oldest first.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        reference:
+          type: integer
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/TicketStatus'
+          readOnly: true
+        scope:
+          allOf:
+          - $ref: '#/components/schemas/TicketScope'
+          readOnly: true
+        category:
+          allOf:
+          - $ref: '#/components/schemas/TicketCategory'
+          readOnly: true
+        description:
+          type: string
+          readOnly: true
+        photoKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+        visitWindow:
+          allOf:
+          - $ref: '#/components/schemas/VisitWindow'
+          readOnly: true
+        communityName:
+          type: string
+          readOnly: true
+        unitCode:
+          type: string
+          readOnly: true
+          nullable: true
+        assigneeName:
+          type: string
+          readOnly: true
+          nullable: true
+        rating:
+          type: integer
+          readOnly: true
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/TicketEvent'
+          readOnly: true
+      required:
+      - assigneeName
+      - category
+      - communityName
+      - createdAt
+      - description
+      - events
+      - id
+      - photoKeys
+      - rating
+      - reference
+      - scope
+      - status
+      - unitCode
+      - visitWindow
+    TicketAssignmentRequest:
+      type: object
+      properties:
+        assigneeId:
+          type: string
+          format: uuid
+      required:
+      - assigneeId
+    TicketCategory:
+      enum:
+      - ac
+      - plumbing
+      - electrical
+      - pest
+      - common_area
+      - other
+      type: string
+    TicketEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/TicketStatus'
+          readOnly: true
+        reason:
+          type: string
+          readOnly: true
+        actorName:
+          type: string
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - actorName
+      - createdAt
+      - id
+      - reason
+      - status
+    TicketRatingRequest:
+      type: object
+      properties:
+        rating:
+          type: integer
+          maximum: 5
+          minimum: 1
+      required:
+      - rating
+    TicketScope:
+      enum:
+      - unit
+      - community
+      type: string
+    TicketStatus:
+      enum:
+      - open
+      - assigned
+      - in_progress
+      - resolved
+      - closed
+      - cancelled
+      type: string
+    TicketSummary:
+      type: object
+      description: Needs `select_related("community", "unit", "assignee")`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        reference:
+          type: integer
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/TicketStatus'
+          readOnly: true
+        scope:
+          allOf:
+          - $ref: '#/components/schemas/TicketScope'
+          readOnly: true
+        category:
+          allOf:
+          - $ref: '#/components/schemas/TicketCategory'
+          readOnly: true
+        description:
+          type: string
+          readOnly: true
+        photoKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+        visitWindow:
+          allOf:
+          - $ref: '#/components/schemas/VisitWindow'
+          readOnly: true
+        communityName:
+          type: string
+          readOnly: true
+        unitCode:
+          type: string
+          readOnly: true
+          nullable: true
+        assigneeName:
+          type: string
+          readOnly: true
+          nullable: true
+        rating:
+          type: integer
+          readOnly: true
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - assigneeName
+      - category
+      - communityName
+      - createdAt
+      - description
+      - id
+      - photoKeys
+      - rating
+      - reference
+      - scope
+      - status
+      - unitCode
+      - visitWindow
     TokenRefresh:
       type: object
       properties:
@@ -2599,6 +4225,13 @@ components:
       - mobile
       - nationality
       - role
+    VisitWindow:
+      enum:
+      - morning
+      - afternoon
+      - evening
+      - any
+      type: string
   securitySchemes:
     jwtAuth:
       type: http

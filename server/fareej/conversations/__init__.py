@@ -1,0 +1,1 @@
+"""The message model and serializers that tickets and enquiries share."""

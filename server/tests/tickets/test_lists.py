@@ -1,0 +1,94 @@
+import pytest
+
+from dev.factories.homes import create_lease, create_unit
+from dev.factories.people import create_staff, create_user
+from dev.factories.tickets import create_ticket
+from fareej.tickets.models import TicketStatus
+from tests.helpers import ApiClient, get_values
+
+
+@pytest.fixture
+def ticket_per_status(lease, staff):
+    return [create_ticket(lease, status=status, assignee=staff) for status in TicketStatus.values]
+
+
+def list_staff_tickets(staff, **query):
+    return ApiClient(staff).get("/staff/tickets", query)
+
+
+@pytest.mark.usefixtures("ticket_per_status")
+@pytest.mark.parametrize(
+    ("is_finished", "expected_statuses"),
+    [(False, ["resolved", "in_progress", "assigned", "open"]), (True, ["cancelled", "closed"])],
+)
+def test_open_and_past_lists_are_newest_first(resident, is_finished, expected_statuses):
+    response = ApiClient(resident).get("/tickets", {"isFinished": is_finished})
+
+    assert get_values(response, "status") == expected_statuses
+
+
+def test_customer_lists_only_their_own_tickets(lease, prospect):
+    create_ticket(lease)
+
+    assert ApiClient(prospect).get("/tickets").json()["count"] == 0
+
+
+def test_staff_list_only_their_communities(lease, other_community):
+    create_ticket(lease)
+
+    assert list_staff_tickets(create_staff(other_community)).json()["count"] == 0
+
+
+@pytest.mark.usefixtures("ticket_per_status")
+def test_staff_filter_by_status(staff):
+    assert get_values(list_staff_tickets(staff, status="resolved"), "status") == ["resolved"]
+
+
+@pytest.mark.usefixtures("ticket_per_status")
+def test_staff_filter_unresolved_tickets(staff):
+    response = list_staff_tickets(staff, unresolvedOnly=True)
+
+    assert get_values(response, "status") == ["in_progress", "assigned", "open"]
+
+
+def test_staff_filter_by_community(lease, community, other_community):
+    create_ticket(lease)
+    create_ticket(create_lease(create_unit(other_community)))
+    staff = create_staff(community, other_community)
+
+    response = list_staff_tickets(staff, communityId=other_community.id)
+
+    assert get_values(response, "communityName") == ["Ghaf Gardens"]
+
+
+def test_staff_filter_their_own_assignments(lease, staff, community):
+    create_ticket(lease, assignee=staff, reference=1)
+    create_ticket(lease, assignee=create_staff(community), reference=2)
+
+    assert get_values(list_staff_tickets(staff, assignedToMe=True), "reference") == [1]
+
+
+@pytest.mark.parametrize("text", ["77", "#77", "٧٧", "SMOKE alarm", "yusuf", "t-04"])
+def test_search_matches_reference_description_resident_and_unit(lease, staff, community, text):
+    create_ticket(lease, reference=76)
+    unit, user = create_unit(community, code="T-04"), create_user(full_name="Yusuf Ali")
+    create_ticket(create_lease(unit, user=user), reference=77, description="The smoke alarm beeps.")
+
+    assert get_values(list_staff_tickets(staff, search=text), "reference") == [77]
+
+
+@pytest.mark.usefixtures("ticket_per_status")
+def test_resident_list_takes_three_queries(resident, django_assert_num_queries):
+    with django_assert_num_queries(3):
+        ApiClient(resident).get("/tickets")
+
+
+@pytest.mark.usefixtures("ticket_per_status")
+def test_staff_list_takes_three_queries(staff, django_assert_num_queries):
+    with django_assert_num_queries(3):
+        list_staff_tickets(staff)
+
+
+def test_detail_takes_three_queries(resident, ticket_per_status, django_assert_num_queries):
+    with django_assert_num_queries(3):
+        ApiClient(resident).get(f"/tickets/{ticket_per_status[2].id}")
