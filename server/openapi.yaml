@@ -465,6 +465,107 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiErrorBody'
+  /charges/{id}:
+    get:
+      operationId: getCharge
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - charges
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChargeDetail'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /charges/{id}/pay:
+    post:
+      operationId: payCharge
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - charges
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentSession'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /charges/dues:
+    get:
+      operationId: getDues
+      tags:
+      - charges
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Dues'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /charges/history:
+    get:
+      operationId: listPaidCharges
+      parameters:
+      - name: page
+        required: false
+        in: query
+        description: A page number within the paginated result set.
+        schema:
+          type: integer
+      tags:
+      - charges
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOwnChargeList'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
   /communities:
     get:
       operationId: listCommunities
@@ -1463,6 +1564,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiErrorBody'
+  /staff/charges/{id}/void:
+    post:
+      operationId: voidCharge
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - charges
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Charge'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
   /staff/closures/{id}:
     delete:
       operationId: deleteClosure
@@ -1789,6 +1923,76 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Message'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/leases/{id}/charges:
+    get:
+      operationId: listLeaseCharges
+      description: Return all charges of one lease, by due date. A lease has few,
+        so there are no pages.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - charges
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Charge'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+    post:
+      operationId: addFee
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A repeated request with the same key returns the record that
+          the first created.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - charges
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewFeeRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Charge'
           description: ''
         default:
           description: An error.
@@ -2735,6 +2939,148 @@ components:
           description: An RFC 5545 file.
       required:
       - content
+    Charge:
+      type: object
+      description: Needs `select_related("lease")`, unless the charges come from `lease.charges`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        leaseId:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          allOf:
+          - $ref: '#/components/schemas/ChargeKind'
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/ChargeStatus'
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        amount:
+          type: integer
+          readOnly: true
+        dueDate:
+          type: string
+          format: date
+          readOnly: true
+        paidAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        failureMessage:
+          type: string
+          readOnly: true
+        voidReason:
+          type: string
+          readOnly: true
+      required:
+      - amount
+      - dueDate
+      - failureMessage
+      - id
+      - kind
+      - leaseId
+      - paidAt
+      - status
+      - title
+      - voidReason
+    ChargeDetail:
+      type: object
+      description: A row of `get_own_charges`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        leaseId:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          allOf:
+          - $ref: '#/components/schemas/ChargeKind'
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/ChargeStatus'
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        amount:
+          type: integer
+          readOnly: true
+        dueDate:
+          type: string
+          format: date
+          readOnly: true
+        paidAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        failureMessage:
+          type: string
+          readOnly: true
+        voidReason:
+          type: string
+          readOnly: true
+        unitName:
+          type: string
+          readOnly: true
+        isAwaitingDeposit:
+          type: boolean
+          readOnly: true
+        failedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        receiptNumber:
+          type: string
+          readOnly: true
+          nullable: true
+        refunds:
+          type: array
+          items:
+            $ref: '#/components/schemas/Refund'
+          readOnly: true
+      required:
+      - amount
+      - dueDate
+      - failedAt
+      - failureMessage
+      - id
+      - isAwaitingDeposit
+      - kind
+      - leaseId
+      - paidAt
+      - receiptNumber
+      - refunds
+      - status
+      - title
+      - unitName
+      - voidReason
+    ChargeKind:
+      enum:
+      - deposit
+      - rent
+      - fee
+      type: string
+    ChargeStatus:
+      enum:
+      - due
+      - processing
+      - paid
+      - void
+      type: string
     Closure:
       type: object
       properties:
@@ -2948,6 +3294,25 @@ components:
       - expiring
       - expired
       type: string
+    Dues:
+      type: object
+      properties:
+        charges:
+          type: array
+          items:
+            $ref: '#/components/schemas/OwnCharge'
+        schedules:
+          type: array
+          items:
+            $ref: '#/components/schemas/RentSchedule'
+        refunds:
+          type: array
+          items:
+            $ref: '#/components/schemas/Refund'
+      required:
+      - charges
+      - refunds
+      - schedules
     Enquiry:
       type: object
       properties:
@@ -3201,6 +3566,25 @@ components:
       required:
       - body
       - subject
+    NewFeeRequest:
+      type: object
+      properties:
+        amount:
+          type: integer
+          maximum: 9999999999
+          minimum: 1
+          format: int64
+        description:
+          type: string
+          minLength: 1
+          maxLength: 100
+        dueDate:
+          type: string
+          format: date
+      required:
+      - amount
+      - description
+      - dueDate
     NewMessageRequest:
       type: object
       properties:
@@ -3239,6 +3623,77 @@ components:
       - photoKeys
       - scope
       - visitWindow
+    OwnCharge:
+      type: object
+      description: A row of `get_own_charges`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        leaseId:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          allOf:
+          - $ref: '#/components/schemas/ChargeKind'
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/ChargeStatus'
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        amount:
+          type: integer
+          readOnly: true
+        dueDate:
+          type: string
+          format: date
+          readOnly: true
+        paidAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        failureMessage:
+          type: string
+          readOnly: true
+        voidReason:
+          type: string
+          readOnly: true
+        unitName:
+          type: string
+          readOnly: true
+        isAwaitingDeposit:
+          type: boolean
+          readOnly: true
+        failedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        receiptNumber:
+          type: string
+          readOnly: true
+          nullable: true
+      required:
+      - amount
+      - dueDate
+      - failedAt
+      - failureMessage
+      - id
+      - isAwaitingDeposit
+      - kind
+      - leaseId
+      - paidAt
+      - receiptNumber
+      - status
+      - title
+      - unitName
+      - voidReason
     PaginatedAnnouncementList:
       type: object
       required:
@@ -3319,6 +3774,22 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Message'
+    PaginatedOwnChargeList:
+      type: object
+      required:
+      - count
+      - nextPage
+      - results
+      properties:
+        count:
+          type: integer
+        nextPage:
+          type: integer
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/OwnCharge'
     PaginatedStaffAmenityList:
       type: object
       required:
@@ -3428,6 +3899,19 @@ components:
           maxLength: 40
         isNewsMuted:
           type: boolean
+    PaymentSession:
+      type: object
+      properties:
+        providerRef:
+          type: string
+        clientSecret:
+          type: string
+        publishableKey:
+          type: string
+      required:
+      - clientSecret
+      - providerRef
+      - publishableKey
     Person:
       type: object
       description: A customer as staff see them.
@@ -3471,6 +3955,72 @@ components:
           maxLength: 500
       required:
       - reason
+    Refund:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        amount:
+          type: integer
+          readOnly: true
+        reason:
+          type: string
+          readOnly: true
+        sentAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - amount
+      - id
+      - reason
+      - sentAt
+    RentInstalment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/ChargeStatus'
+          readOnly: true
+        amount:
+          type: integer
+          readOnly: true
+        dueDate:
+          type: string
+          format: date
+          readOnly: true
+      required:
+      - amount
+      - dueDate
+      - id
+      - status
+    RentSchedule:
+      type: object
+      properties:
+        leaseId:
+          type: string
+          format: uuid
+        unitCode:
+          type: string
+        startDate:
+          type: string
+          format: date
+        instalments:
+          type: array
+          items:
+            $ref: '#/components/schemas/RentInstalment'
+      required:
+      - instalments
+      - leaseId
+      - startDate
+      - unitCode
     Role:
       enum:
       - prospect

@@ -1,8 +1,9 @@
 """Writes to a lease's charges. The caller holds the lock on the lease."""
 
-from datetime import date
+from datetime import date, datetime, time
 
 from django.db.models import QuerySet
+from django.utils import timezone
 
 from fareej.core.hints import send_hint
 from fareej.leases.models import Lease
@@ -36,7 +37,30 @@ def create_rent_charges(*, lease: Lease) -> list[Charge]:
     )
 
 
+def create_fee(*, lease: Lease, amount: int, description: str, due_date: date) -> Charge:
+    send_charge_hint(lease)
+    return lease.charges.create(
+        kind=ChargeKind.FEE, amount=amount, description=description, due_date=due_date
+    )
+
+
+def record_prior_payment(*, charge: Charge) -> None:
+    """Mark `charge` as paid outside Fareej, on its due date or today if that is earlier."""
+    due_time = datetime.combine(charge.due_date, time(), timezone.get_current_timezone())
+    charge.status = ChargeStatus.PAID
+    charge.paid_at = min(due_time, timezone.now())
+    charge.save(update_fields=["status", "paid_at"])
+    send_charge_hint(charge.lease)
+
+
+def flag_paid_charges_for_refund(*, lease: Lease, reason: str) -> None:
+    for charge in lease.charges.filter(status=ChargeStatus.PAID):
+        lease.refunds.create(charge=charge, amount=charge.amount, reason=reason)
+    send_charge_hint(lease)
+
+
 def void_unpaid_charges(*, lease: Lease, charges: QuerySet[Charge], reason: str) -> None:
+    """Void the unpaid `charges`. A periodic job cancels their open provider payments."""
     charges.filter(status__in=UNPAID_STATUSES).update(status=ChargeStatus.VOID, void_reason=reason)
     send_charge_hint(lease)
 
