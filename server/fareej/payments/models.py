@@ -94,7 +94,7 @@ class Payment(BaseModel):
     amount = models.PositiveBigIntegerField()
     status = models.CharField(choices=PaymentStatus, default=PaymentStatus.PENDING)
     paid_at = models.DateTimeField(null=True, blank=True)
-    # What a mismatched payment collected.
+    # What a mismatched payment collected, until an administrator clears it.
     flag_reason = models.TextField(blank=True)
 
     class Meta:

@@ -39,8 +39,6 @@ SESSION_STATUSES: dict[str, SessionStatus] = {
 
 
 class StripeProvider(PaymentProvider):
-    api_address = stripe.DEFAULT_API_BASE
-
     def create_payment(self, *, charge_id: UUID, amount: int, description: str) -> PaymentSession:
         with _translate_errors():
             intent = self._create_client().v1.payment_intents.create(
@@ -93,7 +91,7 @@ class StripeProvider(PaymentProvider):
     def _create_client(self) -> stripe.StripeClient:
         return stripe.StripeClient(
             settings.STRIPE_SECRET_KEY,
-            base_addresses={"api": self.api_address},
+            base_addresses={"api": settings.STRIPE_API_URL},
             max_network_retries=0,
             http_client=stripe.RequestsClient(
                 timeout=(CONNECT_TIMEOUT_SECONDS, READ_TIMEOUT_SECONDS)

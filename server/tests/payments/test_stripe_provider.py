@@ -21,9 +21,9 @@ INTENT = {
 
 
 @pytest.fixture(autouse=True)
-def _use_loopback_server(settings, monkeypatch, httpserver):
+def _use_loopback_server(settings, httpserver):
     settings.PAYMENT_PROVIDER = "fareej.payments.stripe_provider.StripeProvider"
-    monkeypatch.setattr(StripeProvider, "api_address", httpserver.url_for("").rstrip("/"))
+    settings.STRIPE_API_URL = httpserver.url_for("").rstrip("/")
 
 
 def expect_creation(httpserver):
