@@ -288,6 +288,88 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiErrorBody'
+  /applications:
+    post:
+      operationId: submitApplication
+      tags:
+      - applications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewApplicationRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Lease'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /applications/{id}/dismiss:
+    post:
+      operationId: dismissRejection
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this lease.
+        required: true
+      tags:
+      - applications
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Lease'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /applications/{id}/withdraw:
+    post:
+      operationId: withdrawApplication
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this lease.
+        required: true
+      tags:
+      - applications
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Lease'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
   /auth/challenge:
     post:
       operationId: createSignInChallenge
@@ -854,6 +936,65 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /leases/{id}/move-in:
+    get:
+      operationId: getMoveIn
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - move-ins
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MoveInPlan'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+    post:
+      operationId: submitMoveIn
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - move-ins
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewMoveInRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MoveRequest'
+          description: ''
         default:
           description: An error.
           content:
@@ -1564,6 +1705,130 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiErrorBody'
+  /staff/applications/{id}:
+    get:
+      operationId: getStaffApplication
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this lease.
+        required: true
+      tags:
+      - applications
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffApplication'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/applications/{id}/approve:
+    post:
+      operationId: approveApplication
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this lease.
+        required: true
+      tags:
+      - applications
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffApplication'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/applications/{id}/cancel:
+    post:
+      operationId: cancelApprovedLease
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this lease.
+        required: true
+      tags:
+      - applications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffApplication'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/applications/{id}/reject:
+    post:
+      operationId: rejectApplication
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this lease.
+        required: true
+      tags:
+      - applications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffApplication'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
   /staff/charges/{id}/void:
     post:
       operationId: voidCharge
@@ -1993,6 +2258,135 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Charge'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/move-ins/{id}:
+    get:
+      operationId: getStaffMoveIn
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this move request.
+        required: true
+      tags:
+      - move-ins
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffMoveIn'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/move-ins/{id}/hand-over:
+    post:
+      operationId: handOverKeys
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this move request.
+        required: true
+      tags:
+      - move-ins
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HandoverRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffMoveIn'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/move-ins/{id}/reject:
+    post:
+      operationId: rejectMoveIn
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this move request.
+        required: true
+      tags:
+      - move-ins
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffMoveIn'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/move-ins/{id}/schedule:
+    post:
+      operationId: scheduleMoveIn
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this move request.
+        required: true
+      tags:
+      - move-ins
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MoveInDateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffMoveIn'
           description: ''
         default:
           description: An error.
@@ -2592,6 +2986,187 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiErrorBody'
+  /units:
+    get:
+      operationId: listUnits
+      parameters:
+      - in: query
+        name: bedrooms
+        schema:
+          type: integer
+      - in: query
+        name: communityId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: maxRent
+        schema:
+          type: integer
+      - in: query
+        name: minRent
+        schema:
+          type: integer
+      - in: query
+        name: moveInDate
+        schema:
+          type: string
+          format: date
+      - name: page
+        required: false
+        in: query
+        description: A page number within the paginated result set.
+        schema:
+          type: integer
+      - in: query
+        name: sort
+        schema:
+          type: string
+          enum:
+          - highest_rent
+          - largest
+          - lowest_rent
+          - soonest
+      tags:
+      - units
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedUnitListingList'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /units/{id}:
+    get:
+      operationId: getUnit
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this unit.
+        required: true
+      tags:
+      - units
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnitDetail'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /units/{id}/schedule:
+    get:
+      operationId: previewSchedule
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this unit.
+        required: true
+      - in: query
+        name: instalments
+        schema:
+          type: integer
+          maximum: 12
+          minimum: 1
+        required: true
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - units
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SchedulePreview'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /units/counts:
+    get:
+      operationId: listUnitCounts
+      parameters:
+      - in: query
+        name: bedrooms
+        schema:
+          type: integer
+      - in: query
+        name: communityId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: maxRent
+        schema:
+          type: integer
+      - in: query
+        name: minRent
+        schema:
+          type: integer
+      - in: query
+        name: moveInDate
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: sort
+        schema:
+          type: string
+          enum:
+          - highest_rent
+          - largest
+          - lowest_rent
+          - soonest
+      tags:
+      - units
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/UnitCount'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
 components:
   schemas:
     Amenity:
@@ -3137,6 +3712,18 @@ components:
       - lat
       - lng
       - name
+    DateWindow:
+      type: object
+      properties:
+        earliestDate:
+          type: string
+          format: date
+        latestDate:
+          type: string
+          format: date
+      required:
+      - earliestDate
+      - latestDate
     Decision:
       type: object
       properties:
@@ -3179,6 +3766,20 @@ components:
       - created
       - voided
       type: string
+    Deposit:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/ChargeStatus'
+          readOnly: true
+      required:
+      - id
+      - status
     Document:
       type: object
       description: Needs `select_related("file")`.
@@ -3359,6 +3960,112 @@ components:
       - answered
       - closed
       type: string
+    HandoverRequest:
+      type: object
+      properties:
+        isEarlyConfirmed:
+          type: boolean
+          default: false
+          description: Required for a handover before the lease's start date.
+    Instalment:
+      type: object
+      properties:
+        dueDate:
+          type: string
+          format: date
+        amount:
+          type: integer
+      required:
+      - amount
+      - dueDate
+    Lease:
+      type: object
+      description: Needs `select_related("unit__community")`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        unit:
+          allOf:
+          - $ref: '#/components/schemas/UnitSummary'
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/LeaseStatus'
+          readOnly: true
+          default: applied
+        startDate:
+          type: string
+          format: date
+          readOnly: true
+        endDate:
+          type: string
+          format: date
+          readOnly: true
+        annualRent:
+          type: integer
+          readOnly: true
+        depositAmount:
+          type: integer
+          readOnly: true
+        instalments:
+          type: integer
+          readOnly: true
+        occupants:
+          type: integer
+          readOnly: true
+        previousLeaseId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        approvedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        depositDeadlineDate:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        rejectReason:
+          type: string
+          readOnly: true
+        cancelReason:
+          type: string
+          readOnly: true
+      required:
+      - annualRent
+      - approvedAt
+      - cancelReason
+      - createdAt
+      - depositAmount
+      - depositDeadlineDate
+      - endDate
+      - id
+      - instalments
+      - occupants
+      - previousLeaseId
+      - rejectReason
+      - startDate
+      - status
+      - unit
+    LeaseStatus:
+      enum:
+      - applied
+      - approved
+      - active
+      - renewal_pending
+      - ended
+      - rejected
+      - cancelled
+      type: string
     MediaContext:
       enum:
       - unit
@@ -3411,6 +4118,93 @@ components:
       - body
       - createdAt
       - id
+    MoveInDateRequest:
+      type: object
+      properties:
+        scheduledDate:
+          type: string
+          format: date
+      required:
+      - scheduledDate
+    MoveInPlan:
+      type: object
+      properties:
+        lease:
+          $ref: '#/components/schemas/Lease'
+        deposit:
+          allOf:
+          - $ref: '#/components/schemas/Deposit'
+          nullable: true
+        moveRequest:
+          allOf:
+          - $ref: '#/components/schemas/MoveRequest'
+          nullable: true
+          description: The latest move-in request.
+        keyCollectionWindow:
+          $ref: '#/components/schemas/DateWindow'
+      required:
+      - deposit
+      - keyCollectionWindow
+      - lease
+      - moveRequest
+    MoveRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        type:
+          allOf:
+          - $ref: '#/components/schemas/MoveType'
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/MoveStatus'
+          readOnly: true
+        requestedDate:
+          type: string
+          format: date
+          readOnly: true
+        scheduledDate:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        completedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        rejectReason:
+          type: string
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - completedAt
+      - createdAt
+      - id
+      - rejectReason
+      - requestedDate
+      - scheduledDate
+      - status
+      - type
+    MoveStatus:
+      enum:
+      - submitted
+      - scheduled
+      - completed
+      - rejected
+      - withdrawn
+      type: string
+    MoveType:
+      enum:
+      - in
+      - out
+      type: string
     NewAmenityRequest:
       type: object
       properties:
@@ -3497,6 +4291,28 @@ components:
       - communityId
       - kind
       - title
+    NewApplicationRequest:
+      type: object
+      properties:
+        startDate:
+          type: string
+          format: date
+        instalments:
+          type: integer
+          maximum: 12
+          minimum: 1
+        unitId:
+          type: string
+          format: uuid
+        occupants:
+          type: integer
+          maximum: 12
+          minimum: 1
+      required:
+      - instalments
+      - occupants
+      - startDate
+      - unitId
     NewBookingRequest:
       type: object
       properties:
@@ -3594,6 +4410,20 @@ components:
           maxLength: 2000
       required:
       - body
+    NewMoveInRequest:
+      type: object
+      properties:
+        requestedDate:
+          type: string
+          format: date
+        hasArrangedUtilities:
+          type: boolean
+        hasSignedContract:
+          type: boolean
+      required:
+      - hasArrangedUtilities
+      - hasSignedContract
+      - requestedDate
     NewTicketRequest:
       type: object
       properties:
@@ -3886,6 +4716,22 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/TicketSummary'
+    PaginatedUnitListingList:
+      type: object
+      required:
+      - count
+      - nextPage
+      - results
+      properties:
+        count:
+          type: integer
+        nextPage:
+          type: integer
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnitListing'
     PatchedProfileRequest:
       type: object
       properties:
@@ -4027,6 +4873,22 @@ components:
       - resident
       - staff
       type: string
+    SchedulePreview:
+      type: object
+      properties:
+        endDate:
+          type: string
+          format: date
+        depositAmount:
+          type: integer
+        instalments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Instalment'
+      required:
+      - depositAmount
+      - endDate
+      - instalments
     Session:
       type: object
       properties:
@@ -4258,6 +5120,37 @@ components:
       - rsvpCount
       - title
       - venue
+    StaffApplication:
+      type: object
+      properties:
+        lease:
+          $ref: '#/components/schemas/Lease'
+        applicant:
+          $ref: '#/components/schemas/Person'
+        schedule:
+          type: array
+          items:
+            $ref: '#/components/schemas/Instalment'
+        deposit:
+          allOf:
+          - $ref: '#/components/schemas/Deposit'
+          nullable: true
+        documents:
+          type: array
+          items:
+            $ref: '#/components/schemas/Document'
+          description: The governing documents. Empty once the lease is closed.
+        decisions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Decision'
+      required:
+      - applicant
+      - decisions
+      - deposit
+      - documents
+      - lease
+      - schedule
     StaffBooking:
       type: object
       properties:
@@ -4323,6 +5216,38 @@ components:
       - subject
       - unitCode
       - user
+    StaffMoveIn:
+      type: object
+      properties:
+        moveRequest:
+          $ref: '#/components/schemas/MoveRequest'
+        lease:
+          $ref: '#/components/schemas/Lease'
+        tenant:
+          $ref: '#/components/schemas/Person'
+        deposit:
+          allOf:
+          - $ref: '#/components/schemas/Deposit'
+          nullable: true
+        documents:
+          type: array
+          items:
+            $ref: '#/components/schemas/Document'
+          description: The governing documents. Empty once the lease is closed.
+        keyCollectionWindow:
+          $ref: '#/components/schemas/DateWindow'
+        decisions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Decision'
+      required:
+      - decisions
+      - deposit
+      - documents
+      - keyCollectionWindow
+      - lease
+      - moveRequest
+      - tenant
     StaffTicket:
       type: object
       description: A ticket with its resident and its status changes, oldest first.
@@ -4717,6 +5642,173 @@ components:
           minLength: 1
       required:
       - refresh
+    UnitAmenity:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        photoKey:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+      required:
+      - id
+      - name
+      - photoKey
+    UnitCount:
+      type: object
+      properties:
+        communityId:
+          type: string
+          format: uuid
+        communityName:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        unitCount:
+          type: integer
+        lowestRent:
+          type: integer
+      required:
+      - communityId
+      - communityName
+      - lat
+      - lng
+      - lowestRent
+      - unitCount
+    UnitDetail:
+      type: object
+      properties:
+        unit:
+          $ref: '#/components/schemas/UnitListing'
+        isAvailable:
+          type: boolean
+        photoKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+        community:
+          $ref: '#/components/schemas/Community'
+        amenities:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnitAmenity'
+        depositAmount:
+          type: integer
+        startWindow:
+          $ref: '#/components/schemas/DateWindow'
+        openApplication:
+          allOf:
+          - $ref: '#/components/schemas/Lease'
+          nullable: true
+          description: The caller's open application, for this unit or another.
+      required:
+      - amenities
+      - community
+      - depositAmount
+      - isAvailable
+      - openApplication
+      - photoKeys
+      - startWindow
+      - unit
+    UnitListing:
+      type: object
+      description: A unit as other records name it. Needs `select_related("community")`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        code:
+          type: string
+          readOnly: true
+        bedrooms:
+          type: integer
+          readOnly: true
+          description: 0 for a studio.
+        communityId:
+          type: string
+          format: uuid
+          readOnly: true
+        communityName:
+          type: string
+          readOnly: true
+        coverKey:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        areaSqft:
+          type: integer
+          readOnly: true
+          title: Area (sq ft)
+        annualRent:
+          type: integer
+          readOnly: true
+        maxInstalments:
+          type: integer
+          readOnly: true
+        availableFromDate:
+          type: string
+          format: date
+          readOnly: true
+          title: Available from
+      required:
+      - annualRent
+      - areaSqft
+      - availableFromDate
+      - bedrooms
+      - code
+      - communityId
+      - communityName
+      - coverKey
+      - id
+      - maxInstalments
+    UnitSummary:
+      type: object
+      description: A unit as other records name it. Needs `select_related("community")`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        code:
+          type: string
+          readOnly: true
+        bedrooms:
+          type: integer
+          readOnly: true
+          description: 0 for a studio.
+        communityId:
+          type: string
+          format: uuid
+          readOnly: true
+        communityName:
+          type: string
+          readOnly: true
+        coverKey:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+      required:
+      - bedrooms
+      - code
+      - communityId
+      - communityName
+      - coverKey
+      - id
     UploadRequest:
       type: object
       properties:

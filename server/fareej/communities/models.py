@@ -1,8 +1,10 @@
 from uuid import UUID
 
 from django.contrib.postgres.fields import ArrayField
+from django.contrib.postgres.indexes import GinIndex, OpClass
 from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
+from django.db.models.functions import Upper
 from django.utils import timezone
 
 from fareej.accounts.models import User
@@ -39,6 +41,9 @@ class UnitStatus(models.TextChoices):
     OCCUPIED = "occupied"
 
 
+IS_AVAILABLE = models.Q(status=UnitStatus.AVAILABLE)
+
+
 class Unit(BaseModel):
     community = models.ForeignKey(Community, models.PROTECT, related_name="units")
     code = models.CharField(max_length=20)
@@ -59,6 +64,20 @@ class Unit(BaseModel):
                 violation_error_message="Allow between 1 and 12 instalments.",
             ),
         ]
+        # The partial indexes match the sort orders of the unit search.
+        indexes = [
+            models.Index(fields=["annual_rent", "id"], condition=IS_AVAILABLE, name="unit_rent"),
+            models.Index(fields=["area_sqft", "id"], condition=IS_AVAILABLE, name="unit_area"),
+            models.Index(
+                fields=["available_from_date", "id"], condition=IS_AVAILABLE, name="unit_date"
+            ),
+            models.Index(
+                fields=["community", "annual_rent", "id"],
+                condition=IS_AVAILABLE,
+                name="unit_community_rent",
+            ),
+            GinIndex(OpClass(Upper("code"), name="gin_trgm_ops"), name="unit_code_search"),
+        ]
 
     def __str__(self) -> str:
         return f"{self.code}, {self.community.name}"
@@ -66,3 +85,7 @@ class Unit(BaseModel):
     @property
     def cover_key(self) -> UUID | None:
         return self.photo_keys[0] if self.photo_keys else None
+
+    @property
+    def is_available(self) -> bool:
+        return self.status == UnitStatus.AVAILABLE

@@ -44,6 +44,9 @@ class Lease(BaseModel):
     deposit_deadline_date = models.DateField(null=True, blank=True)
     rejected_at = models.DateTimeField(null=True, blank=True)
     reject_reason = models.TextField(blank=True)
+    cancelled_at = models.DateTimeField(null=True, blank=True)
+    # Set when staff or the deposit deadline cancel the lease, and blank when its user does.
+    cancel_reason = models.TextField(blank=True)
 
     class Meta:
         constraints = [
@@ -67,7 +70,22 @@ class Lease(BaseModel):
             ),
         ]
         indexes = [
-            models.Index(fields=["community", "status", "end_date"], name="lease_community_status")
+            models.Index(fields=["community", "status", "end_date"], name="lease_community_status"),
+            models.Index(
+                fields=["community", "created_at"],
+                condition=Q(status__in=[LeaseStatus.APPLIED, LeaseStatus.RENEWAL_PENDING]),
+                name="lease_awaiting_review",
+            ),
+            models.Index(
+                fields=["deposit_deadline_date"],
+                condition=Q(status=LeaseStatus.APPROVED),
+                name="lease_deposit_deadline",
+            ),
+            models.Index(
+                fields=["rejected_at"],
+                condition=Q(status=LeaseStatus.REJECTED),
+                name="lease_rejected",
+            ),
         ]
 
     def __str__(self) -> str:

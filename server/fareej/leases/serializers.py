@@ -1,7 +1,10 @@
+from typing import Any
+
 from rest_framework import serializers
 
 from fareej.communities.serializers import UnitSummarySerializer
 from fareej.leases.models import Lease, MoveRequest
+from fareej.leases.terms import MAX_INSTALMENTS
 
 
 class LeaseSerializer(serializers.ModelSerializer[Lease]):
@@ -27,6 +30,7 @@ class LeaseSerializer(serializers.ModelSerializer[Lease]):
             "approved_at",
             "deposit_deadline_date",
             "reject_reason",
+            "cancel_reason",
         )
 
 
@@ -43,3 +47,24 @@ class MoveRequestSerializer(serializers.ModelSerializer[MoveRequest]):
             "reject_reason",
             "created_at",
         )
+
+
+class DateWindowSerializer(serializers.Serializer[Any]):
+    earliest_date = serializers.DateField()
+    latest_date = serializers.DateField()
+
+
+class InstalmentSerializer(serializers.Serializer[Any]):
+    due_date = serializers.DateField()
+    amount = serializers.IntegerField()
+
+
+class ScheduleTermsSerializer(serializers.Serializer[Any]):
+    start_date = serializers.DateField()
+    instalments = serializers.IntegerField(min_value=1, max_value=MAX_INSTALMENTS)
+
+
+class SchedulePreviewSerializer(serializers.Serializer[Any]):
+    end_date = serializers.DateField()
+    deposit_amount = serializers.IntegerField()
+    instalments = InstalmentSerializer(many=True)

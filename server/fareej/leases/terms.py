@@ -6,13 +6,26 @@ from datetime import date, timedelta
 from dateutil.relativedelta import relativedelta
 
 TERM_MONTHS = 12
+MAX_INSTALMENTS = 12
 DEPOSIT_PERCENT = 5
+START_WINDOW = timedelta(days=90)
 
 
 @dataclass(frozen=True)
 class Instalment:
     due_date: date
     amount: int
+
+
+@dataclass(frozen=True)
+class DateWindow:
+    """Both boundaries are inclusive."""
+
+    earliest_date: date
+    latest_date: date
+
+    def __contains__(self, value: date) -> bool:
+        return self.earliest_date <= value <= self.latest_date
 
 
 def calculate_end_date(start_date: date) -> date:

@@ -5,6 +5,10 @@ from fareej.core.hints import send_hint
 from fareej.leases.models import Lease
 
 
+def lock_unit(unit_id: UUID) -> Unit:
+    return Unit.objects.select_for_update(no_key=True).get(id=unit_id)
+
+
 def lock_lease(lease_id: UUID) -> Lease:
     """Lock the lease's unit, then the lease, and return both as they are under the locks."""
     unit = Unit.objects.select_for_update(of=["self"], no_key=True).get(leases=lease_id)
