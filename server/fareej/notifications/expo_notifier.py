@@ -2,11 +2,11 @@
 
 import logging
 import time
+from http import HTTPStatus
 from typing import Any
 
 import requests
 from django.conf import settings
-from django.utils.text import Truncator
 
 from fareej.notifications.notifier import Notifier, NotifierError, PushMessage, PushResult
 
@@ -16,10 +16,14 @@ BASE_URL = "https://exp.host/--/api/v2/push"
 TIMEOUT_SECONDS = 10
 MAX_MESSAGES_PER_REQUEST = 100
 MAX_MESSAGES_PER_SECOND = 600
-# At 4 bytes a character, both fit the 4,096-byte payload limit.
+# At 4 bytes a code point, both fit the 4,096-byte payload limit.
 MAX_TITLE_LENGTH = 150
 MAX_BODY_LENGTH = 400
 ANDROID_CHANNEL_ID = "default"
+
+
+class MalformedRequestError(NotifierError):
+    """The service answered HTTP 400, so the same request can never succeed."""
 
 
 class ExpoNotifier(Notifier):
@@ -49,16 +53,28 @@ class ExpoNotifier(Notifier):
         self.next_send_time = time.monotonic() + len(messages) / MAX_MESSAGES_PER_SECOND
         try:
             tickets = self._post("send", [_build_payload(message) for message in messages])
+        except MalformedRequestError:
+            return self._isolate_malformed_messages(messages)
         except NotifierError as error:
             logger.warning("Push request for %d messages failed: %s", len(messages), error)
             return [PushResult("retry")] * len(messages)
         return [_parse_result(ticket) for ticket in tickets]
+
+    def _isolate_malformed_messages(self, messages: list[PushMessage]) -> list[PushResult]:
+        """Bisect `messages`: one token of another Expo project fails the whole request."""
+        if len(messages) == 1:
+            logger.warning("Push service refused a single message with HTTP 400")
+            return [PushResult("rejected")]
+        middle = len(messages) // 2
+        return self._send_chunk(messages[:middle]) + self._send_chunk(messages[middle:])
 
     def _post(self, path: str, payload: Any) -> Any:
         try:
             response = self.session.post(
                 f"{self.base_url}/{path}", json=payload, timeout=TIMEOUT_SECONDS
             )
+            if response.status_code == HTTPStatus.BAD_REQUEST:
+                raise MalformedRequestError(f"HTTP 400 from {path}")
             response.raise_for_status()
             return response.json()["data"]
         except (requests.RequestException, KeyError) as error:
@@ -68,13 +84,18 @@ class ExpoNotifier(Notifier):
 def _build_payload(message: PushMessage) -> dict[str, Any]:
     return {
         "to": message.token,
-        "title": Truncator(message.title).chars(MAX_TITLE_LENGTH),
-        "body": Truncator(message.body).chars(MAX_BODY_LENGTH),
+        "title": _truncate_text(message.title, MAX_TITLE_LENGTH),
+        "body": _truncate_text(message.body, MAX_BODY_LENGTH),
         "data": {"route": message.route},
         "sound": "default",
         "priority": "high",
         "channelId": ANDROID_CHANNEL_ID,
     }
+
+
+def _truncate_text(text: str, max_length: int) -> str:
+    """Count code points. Django's `Truncator` skips combining marks, so it bounds no byte size."""
+    return text if len(text) <= max_length else f"{text[: max_length - 1]}…"
 
 
 def _parse_result(ticket: dict[str, Any]) -> PushResult:

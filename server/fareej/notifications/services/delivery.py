@@ -3,9 +3,10 @@
 import logging
 from datetime import timedelta
 
+from django.core.cache import cache
 from django.core.mail import send_mail
 from django.db import transaction
-from django.db.models import prefetch_related_objects
+from django.db.models import QuerySet, prefetch_related_objects
 from django.utils import timezone
 
 from fareej.notifications.models import Channel, Notification, PendingReceipt
@@ -21,12 +22,27 @@ FIRST_RETRY_DELAY = timedelta(seconds=30)
 MAX_ATTEMPT_COUNT = 12
 RECEIPT_DELAY = timedelta(minutes=15)
 RETENTION = timedelta(days=90)
+PUSH_LOCK_KEY = "deliver-pushes"
+# The lock of a killed worker expires after this long.
+PUSH_LOCK_TIMEOUT_SECONDS = 60
 
 
 def deliver_pushes() -> None:
-    notifier = get_notifier()
-    while notifications := _claim_notifications(Channel.PUSH, PUSH_BATCH_SIZE):
-        _send_pushes(notifier, notifications)
+    """Send the due pushes, unless another worker is already doing so.
+
+    A single sender keeps to the service's rate limit, and a slow service occupies one worker.
+    """
+    if not _get_due_notifications(Channel.PUSH).exists():
+        return
+    if not cache.add(PUSH_LOCK_KEY, True, PUSH_LOCK_TIMEOUT_SECONDS):
+        return
+    try:
+        notifier = get_notifier()
+        while notifications := _claim_notifications(Channel.PUSH, PUSH_BATCH_SIZE):
+            _send_pushes(notifier, notifications)
+            cache.touch(PUSH_LOCK_KEY, PUSH_LOCK_TIMEOUT_SECONDS)
+    finally:
+        cache.delete(PUSH_LOCK_KEY)
 
 
 def deliver_mail() -> None:
@@ -53,12 +69,16 @@ def delete_old_notifications() -> None:
     Notification.objects.filter(created_at__lt=timezone.now() - RETENTION).delete()
 
 
+def _get_due_notifications(channel: Channel) -> QuerySet[Notification]:
+    return Notification.objects.filter(channel=channel, next_attempt_at__lte=timezone.now())
+
+
 @transaction.atomic
 def _claim_notifications(channel: Channel, batch_size: int) -> list[Notification]:
     """Schedule the retry before sending, so that a failed send or a killed worker loses nothing."""
     now = timezone.now()
     notifications = list(
-        Notification.objects.filter(channel=channel, next_attempt_at__lte=now)
+        _get_due_notifications(channel)
         .order_by("next_attempt_at")
         .select_for_update(skip_locked=True)[:batch_size]
     )
