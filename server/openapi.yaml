@@ -942,6 +942,26 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiErrorBody'
+  /home:
+    get:
+      operationId: getHome
+      tags:
+      - dashboard
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Home'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
   /leases/{id}/move-in:
     get:
       operationId: getMoveIn
@@ -2387,6 +2407,115 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/StaffMoveIn'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/queue:
+    get:
+      operationId: getQueue
+      parameters:
+      - in: query
+        name: communityId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: kind
+        schema:
+          enum:
+          - application
+          - document
+          - move_in
+          - move_out
+          - renewal_offer
+          - renewal
+          - expired_lease
+          - enquiry
+          type: string
+          minLength: 1
+      - in: query
+        name: page
+        schema:
+          type: integer
+          maximum: 10000
+          minimum: 1
+          default: 1
+      tags:
+      - dashboard
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/QueuePage'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/tenancies:
+    get:
+      operationId: searchTenancies
+      parameters:
+      - name: page
+        required: false
+        in: query
+        description: A page number within the paginated result set.
+        schema:
+          type: integer
+      - in: query
+        name: search
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 100
+        description: A tenant's name or mobile, or a unit's code.
+        required: true
+      tags:
+      - dashboard
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTenancySummaryList'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/tenancies/{id}:
+    get:
+      operationId: getTenancy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dashboard
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tenancy'
           description: ''
         default:
           description: An error.
@@ -3967,6 +4096,77 @@ components:
           type: boolean
           default: false
           description: Required for a handover before the lease's start date.
+    HistoryEntry:
+      type: object
+      properties:
+        subjectTitle:
+          type: string
+        decision:
+          $ref: '#/components/schemas/Decision'
+      required:
+      - decision
+      - subjectTitle
+    Home:
+      type: object
+      properties:
+        leaseCards:
+          type: array
+          items:
+            $ref: '#/components/schemas/LeaseCard'
+        amountDue:
+          type: integer
+          description: The sum of `dueCharges` not yet processing.
+        dueCharges:
+          type: array
+          items:
+            $ref: '#/components/schemas/Charge'
+          description: Unpaid, and overdue or due in 30 days.
+        openTickets:
+          type: array
+          items:
+            $ref: '#/components/schemas/TicketSummary'
+          description: The newest three.
+        announcements:
+          type: array
+          items:
+            $ref: '#/components/schemas/Announcement'
+          description: The first three of the feed.
+        unreadAnnouncementCount:
+          type: integer
+        unreadEnquiryCount:
+          type: integer
+        identityDocuments:
+          type: array
+          items:
+            $ref: '#/components/schemas/IdentityDocument'
+          description: The newest of each type, rejected or not.
+      required:
+      - amountDue
+      - announcements
+      - dueCharges
+      - identityDocuments
+      - leaseCards
+      - openTickets
+      - unreadAnnouncementCount
+      - unreadEnquiryCount
+    IdentityDocument:
+      type: object
+      properties:
+        type:
+          $ref: '#/components/schemas/DocumentType'
+        status:
+          $ref: '#/components/schemas/DocumentStatus'
+        validity:
+          $ref: '#/components/schemas/DocumentValidity'
+        expiryDate:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - expiryDate
+      - status
+      - type
+      - validity
     Instalment:
       type: object
       properties:
@@ -4056,6 +4256,26 @@ components:
       - startDate
       - status
       - unit
+    LeaseCard:
+      type: object
+      properties:
+        lease:
+          $ref: '#/components/schemas/Lease'
+        cancelReason:
+          type: string
+        moveRequest:
+          allOf:
+          - $ref: '#/components/schemas/MoveRequest'
+          nullable: true
+        renewalStage:
+          allOf:
+          - $ref: '#/components/schemas/RenewalStage'
+          nullable: true
+      required:
+      - cancelReason
+      - lease
+      - moveRequest
+      - renewalStage
     LeaseStatus:
       enum:
       - applied
@@ -4700,6 +4920,22 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/StaffTicketSummary'
+    PaginatedTenancySummaryList:
+      type: object
+      required:
+      - count
+      - nextPage
+      - results
+      properties:
+        count:
+          type: integer
+        nextPage:
+          type: integer
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TenancySummary'
     PaginatedTicketSummaryList:
       type: object
       required:
@@ -4792,6 +5028,137 @@ components:
           maxLength: 255
       required:
       - token
+    QueueApplication:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+        unitCode:
+          type: string
+        coverKey:
+          type: string
+          format: uuid
+          nullable: true
+        startDate:
+          type: string
+          format: date
+        annualRent:
+          type: integer
+        depositAmount:
+          type: integer
+        instalments:
+          type: integer
+        documentCount:
+          type: integer
+          description: Identity document types provided.
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - annualRent
+      - coverKey
+      - createdAt
+      - depositAmount
+      - documentCount
+      - fullName
+      - id
+      - instalments
+      - startDate
+      - unitCode
+    QueueItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The id of a lease, document, move request or enquiry.
+        kind:
+          $ref: '#/components/schemas/QueueKind'
+        waitingSince:
+          type: string
+          format: date-time
+        fullName:
+          type: string
+        unitCode:
+          type: string
+          nullable: true
+        date:
+          type: string
+          format: date
+          nullable: true
+          description: The day of the move, or the day the lease starts or ends.
+        documentType:
+          allOf:
+          - $ref: '#/components/schemas/DocumentType'
+          nullable: true
+        moveStatus:
+          allOf:
+          - $ref: '#/components/schemas/MoveStatus'
+          nullable: true
+        enquirySubject:
+          type: string
+          nullable: true
+      required:
+      - date
+      - documentType
+      - enquirySubject
+      - fullName
+      - id
+      - kind
+      - moveStatus
+      - unitCode
+      - waitingSince
+    QueueKind:
+      enum:
+      - application
+      - document
+      - move_in
+      - move_out
+      - renewal_offer
+      - renewal
+      - expired_lease
+      - enquiry
+      type: string
+    QueueKindCount:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/QueueKind'
+        count:
+          type: integer
+      required:
+      - count
+      - kind
+    QueuePage:
+      type: object
+      properties:
+        count:
+          type: integer
+        nextPage:
+          type: integer
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/QueueItem'
+        kindCounts:
+          type: array
+          items:
+            $ref: '#/components/schemas/QueueKindCount'
+        oldestApplication:
+          allOf:
+          - $ref: '#/components/schemas/QueueApplication'
+          nullable: true
+          description: Page 1 only.
+      required:
+      - count
+      - kindCounts
+      - nextPage
+      - oldestApplication
+      - results
     ReasonRequest:
       type: object
       properties:
@@ -4824,6 +5191,15 @@ components:
       - id
       - reason
       - sentAt
+    RenewalStage:
+      enum:
+      - awaiting_offer
+      - offered
+      - declined
+      - in_review
+      - approved
+      - rejected
+      type: string
     RentInstalment:
       type: object
       properties:
@@ -5414,6 +5790,100 @@ components:
       - unitCode
       - user
       - visitWindow
+    Tenancy:
+      type: object
+      properties:
+        lease:
+          $ref: '#/components/schemas/Lease'
+        tenant:
+          $ref: '#/components/schemas/Tenant'
+        offeredRent:
+          type: integer
+          nullable: true
+        offerWindowStartDate:
+          type: string
+          format: date
+        openMoveRequest:
+          allOf:
+          - $ref: '#/components/schemas/MoveRequest'
+          nullable: true
+        documents:
+          type: array
+          items:
+            $ref: '#/components/schemas/Document'
+          description: Empty once the tenant has no open lease in the caller's communities.
+        history:
+          type: array
+          items:
+            $ref: '#/components/schemas/HistoryEntry'
+      required:
+      - documents
+      - history
+      - lease
+      - offerWindowStartDate
+      - offeredRent
+      - openMoveRequest
+      - tenant
+    TenancySummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        tenant:
+          allOf:
+          - $ref: '#/components/schemas/Person'
+          readOnly: true
+        unit:
+          allOf:
+          - $ref: '#/components/schemas/UnitSummary'
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/LeaseStatus'
+          readOnly: true
+          default: applied
+        startDate:
+          type: string
+          format: date
+          readOnly: true
+        endDate:
+          type: string
+          format: date
+          readOnly: true
+      required:
+      - endDate
+      - id
+      - startDate
+      - status
+      - tenant
+      - unit
+    Tenant:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        fullName:
+          type: string
+          readOnly: true
+        mobile:
+          type: string
+          readOnly: true
+        emergencyContactName:
+          type: string
+          readOnly: true
+        emergencyContactMobile:
+          type: string
+          readOnly: true
+      required:
+      - emergencyContactMobile
+      - emergencyContactName
+      - fullName
+      - id
+      - mobile
     Ticket:
       type: object
       description: A ticket with its status changes, oldest first.

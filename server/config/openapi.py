@@ -5,6 +5,8 @@ ENUM_PATHS = [
     "fareej.amenities.availability.SlotStatus",
     "fareej.amenities.models.BookingStatus",
     "fareej.communities.models.UnitStatus",
+    "fareej.dashboard.selectors.lease_cards.RenewalStage",
+    "fareej.dashboard.selectors.queue_sources.QueueKind",
     "fareej.decisions.models.DecisionAction",
     "fareej.documents.models.DocumentStatus",
     "fareej.documents.models.DocumentType",

@@ -1,5 +1,10 @@
-from fareej.core.routers import create_router
+from django.urls import path
 
-router = create_router()
+from fareej.dashboard import views
 
-urlpatterns = router.urls
+urlpatterns = [
+    path("home", views.HomeView.as_view()),
+    path("staff/queue", views.QueueView.as_view()),
+    path("staff/tenancies", views.TenancySearchView.as_view()),
+    path("staff/tenancies/<uuid:id>", views.TenancyView.as_view()),
+]

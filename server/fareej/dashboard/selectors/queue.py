@@ -1,0 +1,112 @@
+from dataclasses import dataclass
+from typing import Any
+from uuid import UUID
+
+from django.db.models import CharField, Count, DateField, F, OuterRef, QuerySet, Value
+from django.db.models.functions import Cast
+from django.utils import timezone
+
+from fareej.accounts.models import User
+from fareej.communities.models import Unit
+from fareej.communities.selectors import get_staff_community_ids
+from fareej.core.pagination import PagePagination
+from fareej.core.queries import SubqueryCount
+from fareej.dashboard.selectors.queue_sources import QueueKind, QueueSource, build_queue_sources
+from fareej.documents.models import IDENTITY_TYPES, Document, DocumentStatus
+from fareej.leases.models import Lease
+
+PAGE_SIZE = PagePagination.page_size
+
+# The columns of the UNION. A source overrides those that differ for its records.
+DEFAULT_COLUMNS = {
+    "waiting_since": F("created_at"),
+    "item_user_id": F("user_id"),
+    "item_unit_id": F("unit_id"),
+    "date": Cast(Value(None), DateField()),
+    "document_type": Value(None, CharField()),
+    "move_status": Value(None, CharField()),
+    "enquiry_subject": Value(None, CharField()),
+}
+
+Sources = dict[QueueKind, QueueSource]
+QueueItem = dict[str, Any]
+
+
+@dataclass(frozen=True)
+class QueuePage:
+    count: int
+    next_page: int | None
+    results: list[QueueItem]
+    # Every kind with an item in the chosen communities, whatever the `kind` filter.
+    kind_counts: list[dict[str, Any]]
+    oldest_application: Lease | None
+
+
+def get_queue_page(
+    staff: User, *, page: int, kind: QueueKind | None = None, community_id: UUID | None = None
+) -> QueuePage:
+    community_ids = [
+        assigned_id
+        for assigned_id in get_staff_community_ids(staff)
+        if community_id in (None, assigned_id)
+    ]
+    sources = build_queue_sources(community_ids, timezone.localdate())
+    counts = _count_items(sources)
+    listed_sources = {key: sources[key] for key in counts if kind in (None, key)}
+    count = sum(counts[key] for key in listed_sources)
+    offset = (page - 1) * PAGE_SIZE
+    applications = listed_sources.get(QueueKind.APPLICATION) if page == 1 else None
+    return QueuePage(
+        count=count,
+        next_page=page + 1 if offset + PAGE_SIZE < count else None,
+        results=_get_items(listed_sources, offset) if offset < count else [],
+        kind_counts=[{"kind": key, "count": value} for key, value in counts.items()],
+        oldest_application=_get_oldest_application(applications.records) if applications else None,
+    )
+
+
+def _count_items(sources: Sources) -> dict[QueueKind, int]:
+    """Count every source in one query, and omit the empty ones."""
+    first, *rest = (
+        source.records.values(kind=Value(kind)).annotate(item_count=Count("*"))
+        for kind, source in sources.items()
+    )
+    counts = {row["kind"]: row["item_count"] for row in first.union(*rest, all=True)}
+    return {kind: counts[kind] for kind in sources if counts.get(kind)}
+
+
+def _get_items(sources: Sources, offset: int) -> list[QueueItem]:
+    first, *rest = (
+        source.records.values("id", kind=Value(kind), **DEFAULT_COLUMNS | source.columns)
+        for kind, source in sources.items()
+    )
+    rows = first.union(*rest, all=True).order_by("waiting_since", "id")
+    return _add_names(list(rows[offset : offset + PAGE_SIZE]))
+
+
+def _add_names(rows: list[QueueItem]) -> list[QueueItem]:
+    """Look up names after paging. A join in the UNION would cost a lookup for every item."""
+    users = User.objects.filter(id__in=[row["item_user_id"] for row in rows])
+    units = Unit.objects.filter(id__in=[row["item_unit_id"] for row in rows])
+    full_names = dict(users.values_list("id", "full_name"))
+    unit_codes = dict(units.values_list("id", "code"))
+    return [
+        row
+        | {
+            "full_name": full_names[row["item_user_id"]],
+            "unit_code": unit_codes.get(row["item_unit_id"]),
+        }
+        for row in rows
+    ]
+
+
+def _get_oldest_application(applications: QuerySet[Lease]) -> Lease | None:
+    """Return the oldest application, with the `document_count` of identity types provided."""
+    documents = Document.objects.filter(user=OuterRef("user"), type__in=IDENTITY_TYPES)
+    provided_types = documents.exclude(status=DocumentStatus.REJECTED).distinct("type")
+    return (
+        applications.annotate(document_count=SubqueryCount(provided_types))
+        .select_related("unit", "user")
+        .order_by("created_at", "id")
+        .first()
+    )

@@ -1,0 +1,127 @@
+"""The records that wait for staff, by kind. The Queue stores nothing, so it cannot go stale."""
+
+from dataclasses import dataclass
+from datetime import date, timedelta
+from typing import Any
+from uuid import UUID
+
+from django.db import models
+from django.db.models import Exists, ExpressionWrapper, F, OuterRef, QuerySet, Subquery
+from django.db.models.functions import Coalesce
+
+from fareej.documents.models import Document, DocumentStatus
+from fareej.enquiries.models import Enquiry, EnquiryStatus
+from fareej.leases.models import (
+    OPEN_MOVE_STATUSES,
+    OPEN_STATUSES,
+    Lease,
+    LeaseStatus,
+    MoveRequest,
+    MoveType,
+)
+from fareej.renewals.windows import OFFER_WINDOW
+
+
+class QueueKind(models.TextChoices):
+    APPLICATION = "application"
+    DOCUMENT = "document"
+    MOVE_IN = "move_in"
+    MOVE_OUT = "move_out"
+    RENEWAL_OFFER = "renewal_offer"
+    RENEWAL = "renewal"
+    EXPIRED_LEASE = "expired_lease"
+    ENQUIRY = "enquiry"
+
+
+@dataclass(frozen=True)
+class QueueSource:
+    """The waiting `records` of one kind, and the expression for each column of their items."""
+
+    records: QuerySet[Any]
+    columns: dict[str, Any]
+
+
+def build_queue_sources(community_ids: list[UUID], today: date) -> dict[QueueKind, QueueSource]:
+    leases = Lease.objects.filter(community_id__in=community_ids)
+    moves = MoveRequest.objects.filter(
+        status__in=OPEN_MOVE_STATUSES, lease__community_id__in=community_ids
+    )
+    return {
+        QueueKind.APPLICATION: _build_application_source(leases),
+        QueueKind.DOCUMENT: _build_document_source(leases),
+        QueueKind.MOVE_IN: _build_move_source(moves, MoveType.IN),
+        QueueKind.MOVE_OUT: _build_move_source(moves, MoveType.OUT),
+        QueueKind.RENEWAL_OFFER: _build_renewal_offer_source(leases, today),
+        QueueKind.RENEWAL: _build_renewal_source(leases),
+        QueueKind.EXPIRED_LEASE: _build_expired_lease_source(leases, today),
+        QueueKind.ENQUIRY: _build_enquiry_source(community_ids),
+    }
+
+
+def _build_application_source(leases: QuerySet[Lease]) -> QueueSource:
+    return QueueSource(leases.filter(status=LeaseStatus.APPLIED), {"date": F("start_date")})
+
+
+def _build_document_source(leases: QuerySet[Lease]) -> QueueSource:
+    owner_leases = leases.filter(status__in=OPEN_STATUSES, user_id=OuterRef("user_id"))
+    return QueueSource(
+        Document.objects.filter(Exists(owner_leases), status=DocumentStatus.PENDING),
+        {"item_unit_id": Subquery(owner_leases.values("unit_id")[:1]), "document_type": F("type")},
+    )
+
+
+def _build_move_source(moves: QuerySet[MoveRequest], move_type: MoveType) -> QueueSource:
+    return QueueSource(
+        moves.filter(type=move_type),
+        {
+            # A scheduled move needs nothing from staff until its date, so it waits from then.
+            "waiting_since": Coalesce(
+                "scheduled_date", "created_at", output_field=models.DateTimeField()
+            ),
+            "item_user_id": F("lease__user_id"),
+            "item_unit_id": F("lease__unit_id"),
+            "date": Coalesce("scheduled_date", "requested_date"),
+            "move_status": F("status"),
+        },
+    )
+
+
+def _build_renewal_offer_source(leases: QuerySet[Lease], today: date) -> QueueSource:
+    open_moves = MoveRequest.objects.filter(lease=OuterRef("pk"), status__in=OPEN_MOVE_STATUSES)
+    return QueueSource(
+        leases.filter(
+            ~Exists(open_moves),
+            status=LeaseStatus.ACTIVE,
+            end_date__range=(today, today + OFFER_WINDOW),
+            renewal_offer=None,
+        ),
+        {"waiting_since": _shift_end_date(-OFFER_WINDOW), "date": F("end_date")},
+    )
+
+
+def _build_renewal_source(leases: QuerySet[Lease]) -> QueueSource:
+    return QueueSource(
+        leases.filter(status=LeaseStatus.RENEWAL_PENDING, approved_at=None),
+        {"date": F("start_date")},
+    )
+
+
+def _build_expired_lease_source(leases: QuerySet[Lease], today: date) -> QueueSource:
+    renewals = Lease.objects.filter(
+        previous_lease=OuterRef("pk"), status=LeaseStatus.RENEWAL_PENDING
+    )
+    return QueueSource(
+        leases.filter(~Exists(renewals), status=LeaseStatus.ACTIVE, end_date__lt=today),
+        {"waiting_since": _shift_end_date(timedelta(days=1)), "date": F("end_date")},
+    )
+
+
+def _build_enquiry_source(community_ids: list[UUID]) -> QueueSource:
+    return QueueSource(
+        Enquiry.objects.filter(community_id__in=community_ids, status=EnquiryStatus.OPEN),
+        {"waiting_since": F("last_message_at"), "enquiry_subject": F("subject")},
+    )
+
+
+def _shift_end_date(offset: timedelta) -> ExpressionWrapper[Any]:
+    return ExpressionWrapper(F("end_date") + offset, models.DateTimeField())

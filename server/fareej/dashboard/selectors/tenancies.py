@@ -1,0 +1,111 @@
+import re
+from dataclasses import dataclass
+from datetime import date
+from uuid import UUID
+
+from django.db.models import Q, QuerySet
+
+from fareej.accounts.models import User
+from fareej.core.parsing import normalize_digits
+from fareej.decisions.models import Decision
+from fareej.decisions.selectors import get_decisions
+from fareej.documents.models import Document
+from fareej.documents.selectors import get_staff_documents
+from fareej.leases.models import (
+    OPEN_MOVE_STATUSES,
+    OPEN_STATUSES,
+    Lease,
+    MoveRequest,
+    MoveType,
+)
+from fareej.leases.selectors import get_staff_leases
+from fareej.renewals.windows import get_offer_window_start_date
+
+MOBILE_PATTERN = re.compile(r"\+?[\d\s().-]+")
+# Runs of letters and runs of digits, so that "b1204" and "B 1204" both find B-1204.
+UNIT_CODE_PART_PATTERN = re.compile(r"\d+|[^\W\d_]+")
+
+
+@dataclass(frozen=True)
+class HistoryEntry:
+    subject_title: str
+    decision: Decision
+
+
+@dataclass(frozen=True)
+class Tenancy:
+    lease: Lease
+    offer_window_start_date: date
+    open_move_request: MoveRequest | None
+    documents: list[Document]
+    history: list[HistoryEntry]
+
+
+def search_tenancies(staff: User, text: str) -> QuerySet[Lease]:
+    """Return the leases whose tenant or unit matches `text`, open leases first."""
+    text = normalize_digits(text)
+    leases = get_staff_leases(staff)
+    # A UNION lets each side use its own index. An OR across the two joins would use neither.
+    matching_ids = (
+        Lease.objects.filter(_build_tenant_condition(text))
+        .values("id")
+        .union(Lease.objects.filter(_build_unit_condition(text)).values("id"))
+    )
+    return (
+        leases.filter(id__in=matching_ids)
+        .alias(is_open=Q(status__in=OPEN_STATUSES))
+        .select_related("unit__community", "user")
+        .order_by("-is_open", "user__full_name", "start_date", "id")
+    )
+
+
+def get_tenancy(staff: User, lease_id: UUID) -> Tenancy:
+    leases = get_staff_leases(staff).select_related("unit__community", "user", "renewal_offer")
+    lease = leases.get(id=lease_id)
+    moves = list(lease.move_requests.all())
+    documents = list(
+        get_staff_documents(staff)
+        .filter(Q(lease=None) | Q(lease=lease), user_id=lease.user_id)
+        .select_related("file")
+        .order_by("-created_at")
+    )
+    return Tenancy(
+        lease=lease,
+        offer_window_start_date=get_offer_window_start_date(lease.end_date),
+        open_move_request=next((move for move in moves if move.status in OPEN_MOVE_STATUSES), None),
+        documents=documents,
+        history=_get_history(lease, moves, documents),
+    )
+
+
+def _build_tenant_condition(text: str) -> Q:
+    if MOBILE_PATTERN.fullmatch(text):
+        # Mobiles are stored in E.164, which has no trunk prefix "0" or exit code "00".
+        digits = re.sub(r"\D", "", text).lstrip("0")
+        return Q(user__mobile__contains=digits) if digits else Q(pk__in=[])
+    return _match_every_part("user__full_name", text.split())
+
+
+def _build_unit_condition(text: str) -> Q:
+    return _match_every_part("unit__code", UNIT_CODE_PART_PATTERN.findall(text))
+
+
+def _match_every_part(field: str, parts: list[str]) -> Q:
+    return Q(*((f"{field}__icontains", part) for part in parts)) if parts else Q(pk__in=[])
+
+
+def _get_history(
+    lease: Lease, moves: list[MoveRequest], documents: list[Document]
+) -> list[HistoryEntry]:
+    """Return the decisions on `lease` and on its related records, newest first."""
+    titles = {
+        lease.id: "Renewal" if lease.previous_lease_id else "Application",
+        **{move.id: "Move-in" if move.type == MoveType.IN else "Move-out" for move in moves},
+        **{document.id: document.get_type_display() for document in documents},
+        **{charge.id: charge.title for charge in lease.charges.all()},
+        **dict.fromkeys(lease.refunds.values_list("id", flat=True), "Refund"),
+    }
+    if hasattr(lease, "renewal_offer"):
+        titles[lease.renewal_offer.id] = "Renewal offer"
+    decisions = get_decisions(titles).reverse()
+    return [HistoryEntry(titles[decision.subject_id], decision) for decision in decisions]
