@@ -1,0 +1,19 @@
+from uuid import UUID
+
+from fareej.leases.models import MoveRequest, MoveStatus
+from fareej.decisions.services import build_already_decided_error
+from fareej.leases.services.locks import lock_lease
+
+
+def lock_move_out(move_out_id: UUID, *, expected_status: MoveStatus) -> MoveRequest:
+    """Lock the move-out's lease and return the move-out, if it has `expected_status`."""
+    lease = lock_lease(MoveRequest.objects.values_list("lease_id", flat=True).get(id=move_out_id))
+    move_out = lease.move_requests.get(id=move_out_id)
+    if move_out.status == expected_status:
+        return move_out
+    raise build_already_decided_error(
+        subject=move_out,
+        undecided_message="The resident has withdrawn this move-out."
+        if move_out.status == MoveStatus.WITHDRAWN
+        else "Schedule this move-out first.",
+    )

@@ -1,0 +1,42 @@
+"""Replaces a lease with its renewal on the day after its end date."""
+
+from uuid import UUID
+
+from django.db import transaction
+from django.utils import timezone
+
+from fareej.core.formatting import format_date
+from fareej.leases.models import Lease, LeaseStatus
+from fareej.leases.services.locks import lock_lease, send_lease_hint
+from fareej.payments.services.ledger import create_rent_charges
+from fareej.renewals.selectors import get_previous_lease
+from fareej.renewals.services.notices import notify_resident
+
+
+def activate_due_renewals() -> None:
+    renewals = Lease.objects.filter(
+        status=LeaseStatus.RENEWAL_PENDING, start_date__lte=timezone.localdate()
+    )
+    for renewal_id in renewals.values_list("id", flat=True):
+        activate_renewal(renewal_id=renewal_id)
+
+
+@transaction.atomic
+def activate_renewal(*, renewal_id: UUID) -> None:
+    # Both leases have one unit, so its lock covers the previous lease too.
+    renewal = lock_lease(renewal_id)
+    if renewal.status != LeaseStatus.RENEWAL_PENDING:
+        return
+    previous_lease = get_previous_lease(renewal)
+    previous_lease.status = LeaseStatus.ENDED
+    previous_lease.save(update_fields=["status"])
+    renewal.status = LeaseStatus.ACTIVE
+    renewal.save(update_fields=["status"])
+    if renewal.approved_at is None:
+        create_rent_charges(lease=renewal)
+    notify_resident(
+        renewal,
+        title="Your new lease has started",
+        body=f"{renewal.unit} is your home until {format_date(renewal.end_date)}.",
+    )
+    send_lease_hint(renewal)
