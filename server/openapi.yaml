@@ -962,6 +962,45 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiErrorBody'
+  /leases:
+    get:
+      operationId: listLeases
+      parameters:
+      - name: page
+        required: false
+        in: query
+        description: A page number within the paginated result set.
+        schema:
+          type: integer
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - active
+          - applied
+          - approved
+          - cancelled
+          - ended
+          - rejected
+          - renewal_pending
+      tags:
+      - leases
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedLeaseList'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
   /leases/{id}/move-in:
     get:
       operationId: getMoveIn
@@ -1014,6 +1053,207 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/MoveRequest'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /leases/{id}/move-out:
+    post:
+      operationId: submitMoveOut
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - move-outs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewMoveOutRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MoveOut'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+    delete:
+      operationId: withdrawMoveOut
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - move-outs
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /leases/{id}:
+    get:
+      operationId: getLease
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this lease.
+        required: true
+      tags:
+      - leases
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaseDetail'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /leases/{id}/renewal-offer/accept:
+    post:
+      operationId: acceptRenewalOffer
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this lease.
+        required: true
+      tags:
+      - leases
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OfferAcceptanceRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaseDetail'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /leases/{id}/renewal-offer/decline:
+    post:
+      operationId: declineRenewalOffer
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this lease.
+        required: true
+      tags:
+      - leases
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaseDetail'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /leases/{id}/renewal-options:
+    get:
+      operationId: getRenewalOptions
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this lease.
+        required: true
+      tags:
+      - leases
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RenewalOptions'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /leases/{id}/renewal/withdraw:
+    post:
+      operationId: withdrawRenewal
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this lease.
+        required: true
+      tags:
+      - leases
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaseDetail'
           description: ''
         default:
           description: An error.
@@ -2285,6 +2525,156 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiErrorBody'
+  /staff/leases/{id}/move-out:
+    get:
+      operationId: getMoveOutOptions
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - move-outs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MoveOutOptions'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+    post:
+      operationId: recordMoveOut
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - move-outs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewMoveOutRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MoveOutReview'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/leases/{id}/renewal-offer:
+    get:
+      operationId: getOfferReview
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - renewals
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OfferReview'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+    post:
+      operationId: sendRenewalOffer
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - renewals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OfferRentRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OfferReview'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+    put:
+      operationId: reviseRenewalOffer
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - renewals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OfferRentRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OfferReview'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
   /staff/move-ins/{id}:
     get:
       operationId: getStaffMoveIn
@@ -2414,6 +2804,238 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiErrorBody'
+  /staff/move-outs/{id}:
+    get:
+      operationId: getMoveOutReview
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this move request.
+        required: true
+      tags:
+      - move-outs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MoveOutReview'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/move-outs/{id}/cancel:
+    post:
+      operationId: cancelMoveOut
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this move request.
+        required: true
+      tags:
+      - move-outs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MoveOutReview'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/move-outs/{id}/complete:
+    post:
+      operationId: completeMoveOut
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this move request.
+        required: true
+      tags:
+      - move-outs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MoveOutCompletionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MoveOutReview'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/move-outs/{id}/reject:
+    post:
+      operationId: rejectMoveOut
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this move request.
+        required: true
+      tags:
+      - move-outs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MoveOutReview'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/move-outs/{id}/reschedule:
+    post:
+      operationId: rescheduleMoveOut
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this move request.
+        required: true
+      tags:
+      - move-outs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VacatingDateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MoveOutReview'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/move-outs/{id}/schedule:
+    post:
+      operationId: scheduleMoveOut
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this move request.
+        required: true
+      tags:
+      - move-outs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VacatingDateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MoveOutReview'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/move-outs/{id}/settlement-preview:
+    post:
+      operationId: previewSettlement
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this move request.
+        required: true
+      tags:
+      - move-outs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeductionsRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Settlement'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
   /staff/queue:
     get:
       operationId: getQueue
@@ -2454,6 +3076,96 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/QueuePage'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/renewals/{id}:
+    get:
+      operationId: getRenewalReview
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this lease.
+        required: true
+      tags:
+      - renewals
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RenewalReview'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/renewals/{id}/approve:
+    post:
+      operationId: approveRenewal
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this lease.
+        required: true
+      tags:
+      - renewals
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RenewalReview'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /staff/renewals/{id}/reject:
+    post:
+      operationId: rejectRenewal
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this lease.
+        required: true
+      tags:
+      - renewals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RenewalReview'
           description: ''
         default:
           description: An error.
@@ -3895,6 +4607,16 @@ components:
       - created
       - voided
       type: string
+    DeductionsRequest:
+      type: object
+      properties:
+        deductions:
+          type: array
+          items:
+            $ref: '#/components/schemas/SettlementLineRequest'
+          maxItems: 20
+      required:
+      - deductions
     Deposit:
       type: object
       properties:
@@ -4276,6 +4998,55 @@ components:
       - lease
       - moveRequest
       - renewalStage
+    LeaseDetail:
+      type: object
+      description: A lease with its offer and latest renewal. Needs `select_related("renewal_offer")`.
+      properties:
+        lease:
+          allOf:
+          - $ref: '#/components/schemas/Lease'
+          readOnly: true
+        offer:
+          allOf:
+          - $ref: '#/components/schemas/RenewalOffer'
+          readOnly: true
+          nullable: true
+        renewal:
+          allOf:
+          - $ref: '#/components/schemas/Renewal'
+          nullable: true
+          readOnly: true
+        nextTerm:
+          allOf:
+          - $ref: '#/components/schemas/Term'
+          readOnly: true
+        renewalWindowStartDate:
+          type: string
+          format: date
+          readOnly: true
+        schedule:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScheduleRow'
+          readOnly: true
+        moveOut:
+          allOf:
+          - $ref: '#/components/schemas/MoveOut'
+          nullable: true
+          readOnly: true
+        earliestMoveOutDate:
+          type: string
+          format: date
+          readOnly: true
+      required:
+      - earliestMoveOutDate
+      - lease
+      - moveOut
+      - nextTerm
+      - offer
+      - renewal
+      - renewalWindowStartDate
+      - schedule
     LeaseStatus:
       enum:
       - applied
@@ -4367,6 +5138,165 @@ components:
       - keyCollectionWindow
       - lease
       - moveRequest
+    MoveOut:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        type:
+          allOf:
+          - $ref: '#/components/schemas/MoveType'
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/MoveStatus'
+          readOnly: true
+        requestedDate:
+          type: string
+          format: date
+          readOnly: true
+        scheduledDate:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        completedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        rejectReason:
+          type: string
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        vacatingDate:
+          type: string
+          format: date
+          readOnly: true
+        maskedIban:
+          type: string
+          readOnly: true
+        settlement:
+          allOf:
+          - $ref: '#/components/schemas/Settlement'
+          nullable: true
+          readOnly: true
+      required:
+      - completedAt
+      - createdAt
+      - id
+      - maskedIban
+      - rejectReason
+      - requestedDate
+      - scheduledDate
+      - settlement
+      - status
+      - type
+      - vacatingDate
+    MoveOutCompletionRequest:
+      type: object
+      properties:
+        deductions:
+          type: array
+          items:
+            $ref: '#/components/schemas/SettlementLineRequest'
+          maxItems: 20
+        expectedBalance:
+          type: integer
+          maximum: 1000000000000
+          minimum: -1000000000000
+          format: int64
+          description: The balance of the confirmed preview.
+      required:
+      - deductions
+      - expectedBalance
+    MoveOutOptions:
+      type: object
+      description: What staff need before they record a move-out.
+      properties:
+        lease:
+          allOf:
+          - $ref: '#/components/schemas/Lease'
+          readOnly: true
+        resident:
+          allOf:
+          - $ref: '#/components/schemas/Person'
+          readOnly: true
+        earliestVacatingDate:
+          type: string
+          format: date
+          readOnly: true
+        latestVacatingDate:
+          type: string
+          format: date
+          readOnly: true
+        openMoveOutId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        pendingRenewalId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+      required:
+      - earliestVacatingDate
+      - latestVacatingDate
+      - lease
+      - openMoveOutId
+      - pendingRenewalId
+      - resident
+    MoveOutReview:
+      type: object
+      properties:
+        moveOut:
+          allOf:
+          - $ref: '#/components/schemas/MoveOut'
+          readOnly: true
+        tenancy:
+          allOf:
+          - $ref: '#/components/schemas/MoveOutTenancy'
+          readOnly: true
+        decisions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Decision'
+          readOnly: true
+      required:
+      - decisions
+      - moveOut
+      - tenancy
+    MoveOutTenancy:
+      type: object
+      description: A lease with the vacating dates that staff can choose.
+      properties:
+        lease:
+          allOf:
+          - $ref: '#/components/schemas/Lease'
+          readOnly: true
+        resident:
+          allOf:
+          - $ref: '#/components/schemas/Person'
+          readOnly: true
+        earliestVacatingDate:
+          type: string
+          format: date
+          readOnly: true
+        latestVacatingDate:
+          type: string
+          format: date
+          readOnly: true
+      required:
+      - earliestVacatingDate
+      - latestVacatingDate
+      - lease
+      - resident
     MoveRequest:
       type: object
       properties:
@@ -4644,6 +5574,19 @@ components:
       - hasArrangedUtilities
       - hasSignedContract
       - requestedDate
+    NewMoveOutRequest:
+      type: object
+      properties:
+        vacatingDate:
+          type: string
+          format: date
+        iban:
+          type: string
+          minLength: 1
+          maxLength: 60
+      required:
+      - iban
+      - vacatingDate
     NewTicketRequest:
       type: object
       properties:
@@ -4673,6 +5616,90 @@ components:
       - photoKeys
       - scope
       - visitWindow
+    OfferAcceptanceRequest:
+      type: object
+      properties:
+        instalments:
+          type: integer
+          maximum: 12
+          minimum: 1
+        expectedAnnualRent:
+          type: integer
+          maximum: 9999999999
+          minimum: 1
+          format: int64
+          description: The offered rent that the resident saw.
+      required:
+      - expectedAnnualRent
+      - instalments
+    OfferRentRequest:
+      type: object
+      properties:
+        annualRent:
+          type: integer
+          maximum: 9999999999
+          minimum: 100000
+          format: int64
+      required:
+      - annualRent
+    OfferReview:
+      type: object
+      description: A lease with its offer and latest renewal. Needs `select_related("renewal_offer")`.
+      properties:
+        lease:
+          allOf:
+          - $ref: '#/components/schemas/Lease'
+          readOnly: true
+        offer:
+          allOf:
+          - $ref: '#/components/schemas/RenewalOffer'
+          readOnly: true
+          nullable: true
+        renewal:
+          allOf:
+          - $ref: '#/components/schemas/Renewal'
+          nullable: true
+          readOnly: true
+        nextTerm:
+          allOf:
+          - $ref: '#/components/schemas/Term'
+          readOnly: true
+        renewalWindowStartDate:
+          type: string
+          format: date
+          readOnly: true
+        standing:
+          allOf:
+          - $ref: '#/components/schemas/ResidentStanding'
+          readOnly: true
+        listedAnnualRent:
+          type: integer
+          readOnly: true
+        offerWindowStartDate:
+          type: string
+          format: date
+          readOnly: true
+        openMoveOutId:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+        decisions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Decision'
+          readOnly: true
+      required:
+      - decisions
+      - lease
+      - listedAnnualRent
+      - nextTerm
+      - offer
+      - offerWindowStartDate
+      - openMoveOutId
+      - renewal
+      - renewalWindowStartDate
+      - standing
     OwnCharge:
       type: object
       description: A row of `get_own_charges`.
@@ -4808,6 +5835,22 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Enquiry'
+    PaginatedLeaseList:
+      type: object
+      required:
+      - count
+      - nextPage
+      - results
+      properties:
+        count:
+          type: integer
+        nextPage:
+          type: integer
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Lease'
     PaginatedMessageList:
       type: object
       required:
@@ -5191,6 +6234,121 @@ components:
       - id
       - reason
       - sentAt
+    Renewal:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/LeaseStatus'
+          readOnly: true
+        annualRent:
+          type: integer
+          readOnly: true
+        instalments:
+          type: integer
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        approvedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        rejectReason:
+          type: string
+          readOnly: true
+      required:
+      - annualRent
+      - approvedAt
+      - createdAt
+      - id
+      - instalments
+      - rejectReason
+      - status
+    RenewalOffer:
+      type: object
+      properties:
+        annualRent:
+          type: integer
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        declinedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - annualRent
+      - createdAt
+      - declinedAt
+    RenewalOptions:
+      type: object
+      properties:
+        annualRent:
+          type: integer
+        plans:
+          type: array
+          items:
+            $ref: '#/components/schemas/RenewalPlan'
+        expiredDocumentTypes:
+          type: array
+          items:
+            $ref: '#/components/schemas/DocumentType'
+      required:
+      - annualRent
+      - expiredDocumentTypes
+      - plans
+    RenewalPlan:
+      type: object
+      properties:
+        instalments:
+          type: integer
+        schedule:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScheduleRow'
+      required:
+      - instalments
+      - schedule
+    RenewalReview:
+      type: object
+      properties:
+        lease:
+          allOf:
+          - $ref: '#/components/schemas/Lease'
+          readOnly: true
+        previousAnnualRent:
+          type: integer
+          readOnly: true
+        standing:
+          allOf:
+          - $ref: '#/components/schemas/ResidentStanding'
+          readOnly: true
+        schedule:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScheduleRow'
+          readOnly: true
+        decisions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Decision'
+          readOnly: true
+      required:
+      - decisions
+      - lease
+      - previousAnnualRent
+      - schedule
+      - standing
     RenewalStage:
       enum:
       - awaiting_offer
@@ -5243,6 +6401,26 @@ components:
       - leaseId
       - startDate
       - unitCode
+    ResidentStanding:
+      type: object
+      description: What staff weigh before they offer or approve another year.
+      properties:
+        resident:
+          allOf:
+          - $ref: '#/components/schemas/Person'
+          readOnly: true
+        overdueAmount:
+          type: integer
+          readOnly: true
+        expiredDocumentTypes:
+          type: array
+          items:
+            $ref: '#/components/schemas/DocumentType'
+          readOnly: true
+      required:
+      - expiredDocumentTypes
+      - overdueAmount
+      - resident
     Role:
       enum:
       - prospect
@@ -5265,6 +6443,30 @@ components:
       - depositAmount
       - endDate
       - instalments
+    ScheduleRow:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/ChargeKind'
+        dueDate:
+          type: string
+          format: date
+        amount:
+          type: integer
+        chargeId:
+          type: string
+          format: uuid
+          nullable: true
+        chargeStatus:
+          allOf:
+          - $ref: '#/components/schemas/ChargeStatus'
+          nullable: true
+      required:
+      - amount
+      - chargeId
+      - chargeStatus
+      - dueDate
+      - kind
     Session:
       type: object
       properties:
@@ -5278,6 +6480,114 @@ components:
       - access
       - refresh
       - user
+    Settlement:
+      type: object
+      properties:
+        vacatingDate:
+          type: string
+          format: date
+          readOnly: true
+        occupiedDayCount:
+          type: integer
+          readOnly: true
+        termDayCount:
+          type: integer
+          readOnly: true
+        depositAmount:
+          type: integer
+          readOnly: true
+        rentPaid:
+          type: integer
+          readOnly: true
+        rentOwed:
+          type: integer
+          readOnly: true
+        unpaidCharges:
+          type: array
+          items:
+            $ref: '#/components/schemas/SettlementLine'
+          readOnly: true
+        deductions:
+          type: array
+          items:
+            $ref: '#/components/schemas/SettlementLine'
+          readOnly: true
+        balance:
+          type: integer
+          description: What the landlord owes the resident. It is negative if the
+            resident owes.
+          readOnly: true
+        refundSentAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        fee:
+          allOf:
+          - $ref: '#/components/schemas/SettlementFee'
+          readOnly: true
+          nullable: true
+      required:
+      - balance
+      - deductions
+      - depositAmount
+      - fee
+      - occupiedDayCount
+      - refundSentAt
+      - rentOwed
+      - rentPaid
+      - termDayCount
+      - unpaidCharges
+      - vacatingDate
+    SettlementFee:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/ChargeStatus'
+          readOnly: true
+        paidAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - id
+      - paidAt
+      - status
+    SettlementLine:
+      type: object
+      properties:
+        description:
+          type: string
+          maxLength: 100
+        amount:
+          type: integer
+          maximum: 9999999999
+          minimum: 1
+          format: int64
+      required:
+      - amount
+      - description
+    SettlementLineRequest:
+      type: object
+      properties:
+        description:
+          type: string
+          minLength: 1
+          maxLength: 100
+        amount:
+          type: integer
+          maximum: 9999999999
+          minimum: 1
+          format: int64
+      required:
+      - amount
+      - description
     SignInChallenge:
       type: object
       properties:
@@ -5884,6 +7194,18 @@ components:
       - fullName
       - id
       - mobile
+    Term:
+      type: object
+      properties:
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+      required:
+      - endDate
+      - startDate
     Ticket:
       type: object
       description: A ticket with its status changes, oldest first.
@@ -6337,6 +7659,14 @@ components:
       - mobile
       - nationality
       - role
+    VacatingDateRequest:
+      type: object
+      properties:
+        vacatingDate:
+          type: string
+          format: date
+      required:
+      - vacatingDate
     VisitWindow:
       enum:
       - morning

@@ -1,7 +1,7 @@
 from uuid import UUID
 
-from fareej.leases.models import MoveRequest, MoveStatus
 from fareej.decisions.services import build_already_decided_error
+from fareej.leases.models import MoveRequest, MoveStatus
 from fareej.leases.services.locks import lock_lease
 
 

@@ -11,7 +11,6 @@ from fareej.core.errors import ConflictError
 from fareej.core.formatting import format_amount, format_date
 from fareej.decisions.models import DecisionAction
 from fareej.decisions.services import build_already_decided_error, record_decision
-from fareej.leases.models import Lease, LeaseStatus
 from fareej.leases.services.locks import lock_lease, send_lease_hint
 from fareej.notifications.services.outbox import queue_push
 from fareej.renewals.models import RenewalOffer
