@@ -670,6 +670,28 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiErrorBody'
+  /countries:
+    get:
+      operationId: listCountries
+      tags:
+      - countries
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Country'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
   /documents:
     get:
       operationId: listDocumentSlots
@@ -936,6 +958,40 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /feedback:
+    post:
+      operationId: submitFeedback
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A repeated request with the same key returns the record that
+          the first created.
+      tags:
+      - feedback
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewFeedbackRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Feedback'
+          description: ''
         default:
           description: An error.
           content:
@@ -1298,6 +1354,41 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+    delete:
+      operationId: deleteAccount
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /me/deletion-check:
+    get:
+      operationId: checkAccountDeletion
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletionCheck'
           description: ''
         default:
           description: An error.
@@ -4553,6 +4644,16 @@ components:
       - lat
       - lng
       - name
+    Country:
+      type: object
+      properties:
+        code:
+          type: string
+        name:
+          type: string
+      required:
+      - code
+      - name
     DateWindow:
       type: object
       properties:
@@ -4617,6 +4718,22 @@ components:
           maxItems: 20
       required:
       - deductions
+    DeletionBlocker:
+      enum:
+      - open_application
+      - open_lease
+      - unpaid_charge
+      - unsent_refund
+      type: string
+    DeletionCheck:
+      type: object
+      properties:
+        blockers:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeletionBlocker'
+      required:
+      - blockers
     Deposit:
       type: object
       properties:
@@ -4811,6 +4928,28 @@ components:
       - answered
       - closed
       type: string
+    Feedback:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        rating:
+          type: integer
+          readOnly: true
+        comment:
+          type: string
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - comment
+      - createdAt
+      - id
+      - rating
     HandoverRequest:
       type: object
       properties:
@@ -5551,6 +5690,19 @@ components:
       - amount
       - description
       - dueDate
+    NewFeedbackRequest:
+      type: object
+      properties:
+        rating:
+          type: integer
+          maximum: 5
+          minimum: 1
+        comment:
+          type: string
+          default: ''
+          maxLength: 1000
+      required:
+      - rating
     NewMessageRequest:
       type: object
       properties:
@@ -6021,6 +6173,15 @@ components:
         mobile:
           type: string
           minLength: 1
+          maxLength: 40
+        nationality:
+          type: string
+          maxLength: 2
+        emergencyContactName:
+          type: string
+          maxLength: 100
+        emergencyContactMobile:
+          type: string
           maxLength: 40
         isNewsMuted:
           type: boolean
@@ -6619,7 +6780,6 @@ components:
           maxLength: 16384
         pushToken:
           type: string
-          minLength: 1
           default: ''
           maxLength: 255
       required:
@@ -7609,6 +7769,13 @@ components:
         file:
           type: string
           format: binary
+        name:
+          type: string
+          minLength: 1
+          default: ''
+          description: The name to display. React Native percent-encodes the file
+            part's own name.
+          maxLength: 255
       required:
       - context
       - file

@@ -1,6 +1,7 @@
 """drf-spectacular's settings."""
 
 ENUM_PATHS = [
+    "fareej.accounts.models.DeletionBlocker",
     "fareej.accounts.models.Role",
     "fareej.amenities.availability.SlotStatus",
     "fareej.amenities.models.BookingStatus",

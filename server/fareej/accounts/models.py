@@ -2,7 +2,9 @@ from typing import ClassVar
 
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.contrib.auth.models import PermissionsMixin
+from django.contrib.postgres.indexes import GinIndex, OpClass
 from django.db import models
+from django.db.models.functions import Upper
 
 from fareej.core.models import BaseModel
 
@@ -11,6 +13,15 @@ class Role(models.TextChoices):
     PROSPECT = "prospect"
     RESIDENT = "resident"
     STAFF = "staff"
+
+
+class DeletionBlocker(models.TextChoices):
+    """What prevents the deletion of an account. Each label tells the user what must happen."""
+
+    OPEN_APPLICATION = "open_application", "Withdraw your application first."
+    OPEN_LEASE = "open_lease", "Complete your move-out first."
+    UNPAID_CHARGE = "unpaid_charge", "Pay what's still due first."
+    UNSENT_REFUND = "unsent_refund", "We need to send your refund first."
 
 
 class UserManager(BaseUserManager["User"]):
@@ -39,6 +50,12 @@ class User(BaseModel, AbstractBaseUser, PermissionsMixin):
     objects: ClassVar[UserManager] = UserManager()
 
     USERNAME_FIELD = "auth_subject"
+
+    class Meta:
+        indexes = [
+            GinIndex(OpClass(Upper("full_name"), name="gin_trgm_ops"), name="user_name_search"),
+            GinIndex(OpClass("mobile", name="gin_trgm_ops"), name="user_mobile_search"),
+        ]
 
     def __str__(self) -> str:
         return self.full_name or self.auth_subject

@@ -2,7 +2,8 @@ from typing import Any
 
 from rest_framework import serializers
 
-from fareej.accounts.models import User
+from fareej.accounts.countries import COUNTRY_NAMES
+from fareej.accounts.models import DeletionBlocker, User
 from fareej.core.serializers import MobileField
 from fareej.notifications.models import MAX_PUSH_TOKEN_LENGTH
 
@@ -37,7 +38,24 @@ class PersonSerializer(serializers.ModelSerializer[User]):
 class ProfileSerializer(serializers.Serializer[Any]):
     full_name = serializers.CharField(min_length=2, max_length=100, required=False)
     mobile = MobileField(required=False)
+    nationality = serializers.CharField(max_length=2, allow_blank=True, required=False)
+    emergency_contact_name = serializers.CharField(max_length=100, allow_blank=True, required=False)
+    emergency_contact_mobile = MobileField(allow_blank=True, required=False)
     is_news_muted = serializers.BooleanField(required=False)
+
+    def validate_nationality(self, code: str) -> str:
+        if code and code.upper() not in COUNTRY_NAMES:
+            raise serializers.ValidationError("Choose a country from the list.")
+        return code.upper()
+
+
+class CountrySerializer(serializers.Serializer[Any]):
+    code = serializers.CharField()
+    name = serializers.CharField()
+
+
+class DeletionCheckSerializer(serializers.Serializer[Any]):
+    blockers = serializers.ListField(child=serializers.ChoiceField(DeletionBlocker.choices))
 
 
 class SignInChallengeSerializer(serializers.Serializer[Any]):
@@ -58,4 +76,6 @@ class SessionSerializer(serializers.Serializer[Any]):
 
 class SignOutSerializer(serializers.Serializer[Any]):
     refresh = serializers.CharField(max_length=MAX_TOKEN_LENGTH)
-    push_token = serializers.CharField(max_length=MAX_PUSH_TOKEN_LENGTH, default="")
+    push_token = serializers.CharField(
+        max_length=MAX_PUSH_TOKEN_LENGTH, allow_blank=True, default=""
+    )

@@ -8,4 +8,6 @@ urlpatterns = [
     path("auth/refresh", views.RefreshView.as_view()),
     path("auth/sign-out", views.SignOutView.as_view()),
     path("me", views.MeView.as_view()),
+    path("me/deletion-check", views.DeletionCheckView.as_view()),
+    path("countries", views.CountryListView.as_view()),
 ]

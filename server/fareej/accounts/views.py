@@ -11,8 +11,10 @@ from rest_framework.views import APIView
 from rest_framework_simplejwt.views import TokenRefreshView
 
 from fareej.accounts import serializers
+from fareej.accounts.countries import COUNTRY_NAMES
 from fareej.accounts.identity import verify_id_token
-from fareej.accounts.services import profiles, sessions
+from fareej.accounts.selectors import get_deletion_blockers
+from fareej.accounts.services import deletion, profiles, sessions
 from fareej.core.requests import get_user, parse_body
 
 
@@ -80,5 +82,26 @@ class MeView(APIView):
     )
     def patch(self, request: Request) -> Response:
         changes = parse_body(request, serializers.ProfileSerializer)
-        user = profiles.update_profile(user=get_user(request), changes=changes)
+        user = profiles.update_profile(user_id=get_user(request).id, changes=changes)
         return Response(serializers.UserSerializer(user).data)
+
+    @extend_schema(operation_id="deleteAccount", responses={204: None})
+    def delete(self, request: Request) -> Response:
+        deletion.delete_account(user_id=get_user(request).id)
+        return Response(status=204)
+
+
+class DeletionCheckView(APIView):
+    permission_classes = [IsAuthenticated]
+
+    @extend_schema(
+        operation_id="checkAccountDeletion", responses=serializers.DeletionCheckSerializer
+    )
+    def get(self, request: Request) -> Response:
+        return Response({"blockers": get_deletion_blockers(get_user(request))})
+
+
+class CountryListView(APIView):
+    @extend_schema(operation_id="listCountries", responses=serializers.CountrySerializer(many=True))
+    def get(self, request: Request) -> Response:
+        return Response([{"code": code, "name": name} for code, name in COUNTRY_NAMES.items()])

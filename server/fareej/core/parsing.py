@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from decimal import Decimal
 
 import phonenumbers
 from phonenumbers import PhoneNumberFormat, PhoneNumberType
@@ -28,10 +29,10 @@ def parse_amount(text: str) -> int:
     if match is None:
         raise ValueError("Enter an amount in AED, such as 1,250.50.")
     dirhams, decimals = match.groups(default="")
-    fils = int(dirhams.replace(",", "") + decimals.ljust(2, "0"))
+    fils = Decimal(dirhams.replace(",", "") + decimals.ljust(2, "0"))
     if fils > MAX_AMOUNT_FILS:
         raise ValueError("Enter an amount under AED 100,000,000.")
-    return fils
+    return int(fils)
 
 
 def parse_mobile(text: str) -> str:

@@ -53,7 +53,7 @@ class Document(BaseModel):
     class Meta:
         indexes = [
             models.Index(
-                fields=["created_at"],
+                fields=["user"],
                 condition=Q(status=DocumentStatus.PENDING),
                 name="document_pending",
             ),

@@ -5,7 +5,6 @@ from rest_framework import serializers
 from fareej.accounts.serializers import PersonSerializer
 from fareej.decisions.serializers import DecisionSerializer
 from fareej.documents.models import Document, DocumentType, DocumentValidity
-from fareej.documents.selectors import DocumentSlot
 from fareej.media.serializers import MediaFileSerializer
 
 
@@ -31,7 +30,7 @@ class DocumentSerializer(serializers.ModelSerializer[Document]):
         )
 
 
-class DocumentSlotSerializer(serializers.Serializer[DocumentSlot]):
+class DocumentSlotSerializer(serializers.Serializer[Any]):
     type = serializers.ChoiceField(DocumentType.choices)
     lease_id = serializers.UUIDField(source="lease.id", allow_null=True)
     unit_code = serializers.CharField(source="lease.unit.code", allow_null=True)

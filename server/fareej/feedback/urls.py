@@ -1,5 +1,5 @@
-from fareej.core.routers import create_router
+from django.urls import path
 
-router = create_router()
+from fareej.feedback.views import FeedbackView
 
-urlpatterns = router.urls
+urlpatterns = [path("feedback", FeedbackView.as_view())]

@@ -8,6 +8,11 @@ from fareej.media.models import MediaContext, MediaFile
 class UploadSerializer(serializers.Serializer[Any]):
     context = serializers.ChoiceField(MediaContext.choices)  # type: ignore[assignment]  # The metaclass moves declared fields off the class.
     file = serializers.FileField(allow_empty_file=True)
+    name = serializers.CharField(
+        max_length=255,
+        default="",
+        help_text="The name to display. React Native percent-encodes the file part's own name.",
+    )
 
 
 class MediaFileSerializer(serializers.ModelSerializer[MediaFile]):

@@ -7,6 +7,7 @@ from uuid import UUID
 from django.core.files import File
 from django.core.files.base import ContentFile
 from django.db import transaction
+from django.db.models import QuerySet
 from django.utils import timezone
 
 from fareej.accounts.models import User
@@ -23,7 +24,9 @@ def check_file_size(size_bytes: int) -> None:
         raise FileTooLargeError("file_too_large", "This file is over the 10 MB limit.")
 
 
-def store_file(*, uploader: User | None, context: str, file: File[Any]) -> MediaFile:
+def store_file(
+    *, uploader: User | None, context: str, file: File[Any], name: str = ""
+) -> MediaFile:
     check_file_size(file.size)
     processed = process_file(file.read())
     if processed.mime_type == PDF_MIME_TYPE and context != MediaContext.DOCUMENT:
@@ -31,7 +34,7 @@ def store_file(*, uploader: User | None, context: str, file: File[Any]) -> Media
     media_file = MediaFile(
         uploader=uploader,
         context=context,
-        name=file.name or "",
+        name="".join(filter(str.isprintable, name)) or file.name or "",
         mime_type=processed.mime_type,
         size_bytes=len(processed.content),
     )
@@ -88,13 +91,16 @@ def replace_file(
 
 
 def delete_unattached_files() -> None:
-    expired_files = MediaFile.objects.filter(
-        is_attached=False, created_at__lt=timezone.now() - UNATTACHED_LIFETIME
-    )
-    for key in expired_files.values_list("id", flat=True):
+    delete_files(MediaFile.objects.filter(created_at__lt=timezone.now() - UNATTACHED_LIFETIME))
+
+
+def delete_files(files: QuerySet[MediaFile]) -> None:
+    """Delete the rows and the stored content of those `files` that are unattached."""
+    unattached_files = files.filter(is_attached=False)
+    for key in unattached_files.values_list("id", flat=True):
         with transaction.atomic():
             # The lock stops a concurrent `attach_files` from keeping a file without content.
-            media_file = expired_files.select_for_update().filter(id=key).first()
+            media_file = unattached_files.select_for_update().filter(id=key).first()
             if media_file:
                 media_file.content.delete(save=False)
                 media_file.thumbnail.delete(save=False)

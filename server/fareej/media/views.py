@@ -3,6 +3,7 @@ from uuid import UUID
 from django.http import FileResponse
 from drf_spectacular.utils import extend_schema
 from rest_framework.parsers import MultiPartParser
+from rest_framework.renderers import BaseRenderer
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.throttling import ScopedRateThrottle
@@ -36,6 +37,12 @@ class UploadView(APIView):
 
 
 class DownloadView(APIView):
+    def perform_content_negotiation(
+        self, request: Request, force: bool = False
+    ) -> tuple[BaseRenderer, str]:
+        """Ignore `Accept`: image loaders send `image/*`, which matches no JSON renderer."""
+        return super().perform_content_negotiation(request, force=True)
+
     @extend_schema(
         operation_id="downloadMedia",
         parameters=[serializers.DownloadQuerySerializer],

@@ -1,12 +1,27 @@
 from typing import Any
+from uuid import UUID
+
+from django.db import transaction
 
 from fareej.accounts.models import User
+from fareej.accounts.services.locks import lock_user
+from fareej.core.errors import InvalidInputError
 from fareej.core.hints import send_hint
 
 
-def update_profile(*, user: User, changes: dict[str, Any]) -> User:
+@transaction.atomic
+def update_profile(*, user_id: UUID, changes: dict[str, Any]) -> User:
+    user = lock_user(user_id)
     for field, value in changes.items():
         setattr(user, field, value)
+    _check_emergency_contact(user)
     user.save(update_fields=changes)
     send_hint("account", user_ids=[user.id])
     return user
+
+
+def _check_emergency_contact(user: User) -> None:
+    if user.emergency_contact_name and not user.emergency_contact_mobile:
+        raise InvalidInputError("emergency_contact_mobile", "Add your contact's mobile number.")
+    if user.emergency_contact_mobile and not user.emergency_contact_name:
+        raise InvalidInputError("emergency_contact_name", "Add your contact's name.")
