@@ -3332,9 +3332,10 @@ paths:
       description: The maintenance requests of the caller's communities.
       parameters:
       - in: query
-        name: assignedToMe
+        name: assigneeId
         schema:
-          type: boolean
+          type: string
+          format: uuid
       - in: query
         name: communityId
         schema:

@@ -1,7 +1,6 @@
 from django.db.models import Q, QuerySet
 from django_filters import rest_framework as filters
 
-from fareej.core.requests import get_user
 from fareej.core.serializers import MAX_SEARCH_LENGTH
 from fareej.tickets.models import FINISHED_STATUSES, UNRESOLVED_STATUSES, Ticket, TicketStatus
 from fareej.tickets.selectors import search_tickets
@@ -23,14 +22,11 @@ class StaffTicketFilter(filters.FilterSet):
         method="filter_unresolved", help_text="Open, assigned or in progress."
     )
     community_id = filters.UUIDFilter()
-    assigned_to_me = filters.BooleanFilter(method="filter_assigned_to_me")
+    assignee_id = filters.UUIDFilter()
     search = filters.CharFilter(method="filter_search", max_length=MAX_SEARCH_LENGTH)
 
     def filter_unresolved(self, queryset: Tickets, name: str, value: bool) -> Tickets:
         return queryset.filter(status__in=UNRESOLVED_STATUSES) if value else queryset
-
-    def filter_assigned_to_me(self, queryset: Tickets, name: str, value: bool) -> Tickets:
-        return queryset.filter(assignee=get_user(self.request)) if value else queryset
 
     def filter_search(self, queryset: Tickets, name: str, value: str) -> Tickets:
         return search_tickets(queryset, value)

@@ -61,11 +61,11 @@ def test_staff_filter_by_community(lease, community, other_community):
     assert get_values(response, "communityName") == ["Ghaf Gardens"]
 
 
-def test_staff_filter_their_own_assignments(lease, staff, community):
+def test_staff_filter_by_assignee(lease, staff, community):
     create_ticket(lease, assignee=staff, reference=1)
     create_ticket(lease, assignee=create_staff(community), reference=2)
 
-    assert get_values(list_staff_tickets(staff, assignedToMe=True), "reference") == [1]
+    assert get_values(list_staff_tickets(staff, assigneeId=staff.id), "reference") == [1]
 
 
 @pytest.mark.parametrize("text", ["77", "#77", "٧٧", "SMOKE alarm", "yusuf", "t-04"])
