@@ -69,11 +69,11 @@ class Ticket(BaseModel):
             models.CheckConstraint(condition=Q(rating__range=(1, 5)), name="ticket_rating_range")
         ]
         indexes = [
-            models.Index(fields=["community", "status", "-reference"], name="ticket_community"),
+            models.Index(fields=["community", "-reference"], name="ticket_community"),
+            models.Index(fields=["community", "status"], name="ticket_community_status"),
             models.Index(fields=["status", "-reference"], name="ticket_status"),
             models.Index(
-                fields=["-reference"],
-                include=["community"],
+                fields=["community", "-reference"],
                 condition=Q(status__in=UNRESOLVED_STATUSES),
                 name="ticket_unresolved",
             ),

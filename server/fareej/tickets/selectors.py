@@ -1,15 +1,25 @@
 import re
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 
 from fareej.accounts.models import Role, User
+from fareej.communities.models import Unit
 from fareej.communities.selectors import get_staff_community_ids
 from fareej.conversations.models import NEWEST_FIRST
 from fareej.core.parsing import normalize_digits
 from fareej.tickets.models import FINISHED_STATUSES, Ticket, TicketComment, TicketEvent
 
 REFERENCE_PATTERN = re.compile(r"#?(\d{1,9})")
+# Whole user and unit rows would be most of a list's cost.
+STAFF_TICKET_COLUMNS = (
+    *(field.name for field in Ticket._meta.fields),
+    "community__name",
+    "unit__code",
+    "assignee__full_name",
+    "user__full_name",
+    "user__mobile",
+)
 
 
 def get_own_tickets(user: User) -> QuerySet[Ticket]:
@@ -23,23 +33,25 @@ def get_open_tickets(user: User) -> QuerySet[Ticket]:
 
 
 def get_staff_tickets(staff: User) -> QuerySet[Ticket]:
-    tickets = Ticket.objects.filter(community_id__in=get_staff_community_ids(staff))
-    return tickets.select_related("community", "unit", "assignee", "user").order_by("-reference")
+    # Literal ids let PostgreSQL choose the index that suits one community or many.
+    tickets = Ticket.objects.filter(community_id__in=list(get_staff_community_ids(staff)))
+    return (
+        tickets.select_related("community", "unit", "assignee", "user")
+        .only(*STAFF_TICKET_COLUMNS)
+        .order_by("-reference")
+    )
 
 
 def search_tickets(tickets: QuerySet[Ticket], text: str) -> QuerySet[Ticket]:
     """Return the tickets whose reference, description, resident or unit code matches `text`."""
     text = normalize_digits(text)
-    # Each branch of a UNION uses its own index. An OR across the joins would use none.
-    matches = [
-        Ticket.objects.filter(description__icontains=text),
-        Ticket.objects.filter(user__full_name__icontains=text),
-        Ticket.objects.filter(unit__code__icontains=text),
-    ]
+    # With literal ids, each branch of the OR uses its own index. Across joins it would use none.
+    user_ids = list(User.objects.filter(full_name__icontains=text).values_list("id", flat=True))
+    unit_ids = list(Unit.objects.filter(code__icontains=text).values_list("id", flat=True))
+    is_match = Q(description__icontains=text) | Q(user_id__in=user_ids) | Q(unit_id__in=unit_ids)
     if reference_match := REFERENCE_PATTERN.fullmatch(text):
-        matches.append(Ticket.objects.filter(reference=int(reference_match[1])))
-    first_ids, *other_ids = (match.values("id") for match in matches)
-    return tickets.filter(id__in=first_ids.union(*other_ids, all=True))
+        is_match |= Q(reference=int(reference_match[1]))
+    return tickets.filter(is_match)
 
 
 def get_events(ticket: Ticket) -> QuerySet[TicketEvent]:

@@ -84,11 +84,23 @@ def test_resident_list_takes_three_queries(resident, django_assert_num_queries):
 
 
 @pytest.mark.usefixtures("ticket_per_status")
-def test_staff_list_takes_three_queries(staff, django_assert_num_queries):
-    with django_assert_num_queries(3):
+def test_staff_list_takes_four_queries(staff, django_assert_num_queries):
+    with django_assert_num_queries(4):
         list_staff_tickets(staff)
 
 
 def test_detail_takes_three_queries(resident, ticket_per_status, django_assert_num_queries):
     with django_assert_num_queries(3):
         ApiClient(resident).get(f"/tickets/{ticket_per_status[2].id}")
+
+
+@pytest.mark.parametrize(
+    ("page", "expected_count", "expected_next_page"), [(1, 100, 2), (5, 101, 6), (6, 101, None)]
+)
+def test_staff_list_counts_four_pages_ahead(lease, staff, page, expected_count, expected_next_page):
+    for _ in range(101):
+        create_ticket(lease)
+
+    body = list_staff_tickets(staff, page=page).json()
+
+    assert (body["count"], body["nextPage"]) == (expected_count, expected_next_page)

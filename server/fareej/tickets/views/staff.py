@@ -11,6 +11,7 @@ from fareej.core.serializers import ReasonSerializer
 from fareej.tickets import serializers
 from fareej.tickets.filters import StaffTicketFilter
 from fareej.tickets.models import Ticket
+from fareej.tickets.pagination import LookaheadPagination
 from fareej.tickets.selectors import get_assignees, get_staff_tickets
 from fareej.tickets.services import staff
 from fareej.tickets.views.base import BaseTicketViewSet
@@ -28,6 +29,7 @@ class StaffTicketViewSet(BaseTicketViewSet):
     serializer_class = serializers.StaffTicketSerializer
     summary_serializer_class = serializers.StaffTicketSummarySerializer
     filterset_class = StaffTicketFilter
+    pagination_class = LookaheadPagination
 
     def get_queryset(self) -> QuerySet[Ticket]:
         return get_staff_tickets(get_user(self.request))
