@@ -1,5 +1,5 @@
-from django.contrib import admin
 from django.urls import include, path
+from django.views.generic import RedirectView
 
 from fareej.core import health
 
@@ -22,7 +22,8 @@ API_APPS = [
 ]
 
 urlpatterns = [
-    path("admin/", admin.site.urls),
+    path("admin", RedirectView.as_view(url="/admin/")),
+    path("admin/", include("fareej.back_office.urls")),
     path("health/api", health.check_api),
     path("health/jobs", health.check_jobs),
     *(path("api/v1/", include(f"fareej.{app}.urls")) for app in API_APPS),

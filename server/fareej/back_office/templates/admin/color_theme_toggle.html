@@ -1,0 +1,1 @@
+{# Replaces Django's toggle: the theme is light only. #}
