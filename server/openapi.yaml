@@ -5123,8 +5123,6 @@ components:
       properties:
         lease:
           $ref: '#/components/schemas/Lease'
-        cancelReason:
-          type: string
         moveRequest:
           allOf:
           - $ref: '#/components/schemas/MoveRequest'
@@ -5134,7 +5132,6 @@ components:
           - $ref: '#/components/schemas/RenewalStage'
           nullable: true
       required:
-      - cancelReason
       - lease
       - moveRequest
       - renewalStage
@@ -6233,46 +6230,6 @@ components:
           maxLength: 255
       required:
       - token
-    QueueApplication:
-      type: object
-      properties:
-        id:
-          type: string
-          format: uuid
-        fullName:
-          type: string
-        unitCode:
-          type: string
-        coverKey:
-          type: string
-          format: uuid
-          nullable: true
-        startDate:
-          type: string
-          format: date
-        annualRent:
-          type: integer
-        depositAmount:
-          type: integer
-        instalments:
-          type: integer
-        documentCount:
-          type: integer
-          description: Identity document types provided.
-        createdAt:
-          type: string
-          format: date-time
-      required:
-      - annualRent
-      - coverKey
-      - createdAt
-      - depositAmount
-      - documentCount
-      - fullName
-      - id
-      - instalments
-      - startDate
-      - unitCode
     QueueItem:
       type: object
       properties:
@@ -6353,16 +6310,10 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/QueueKindCount'
-        oldestApplication:
-          allOf:
-          - $ref: '#/components/schemas/QueueApplication'
-          nullable: true
-          description: Page 1 only.
       required:
       - count
       - kindCounts
       - nextPage
-      - oldestApplication
       - results
     ReasonRequest:
       type: object

@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from django.db.models import CharField, Count, DateField, F, OuterRef, QuerySet, Value
+from django.db.models import CharField, Count, DateField, F, Value
 from django.db.models.functions import Cast
 from django.utils import timezone
 
@@ -10,10 +10,7 @@ from fareej.accounts.models import User
 from fareej.communities.models import Unit
 from fareej.communities.selectors import get_staff_community_ids
 from fareej.core.pagination import PagePagination
-from fareej.core.queries import SubqueryCount
 from fareej.dashboard.selectors.queue_sources import QueueKind, QueueSource, build_queue_sources
-from fareej.documents.models import IDENTITY_TYPES, Document, DocumentStatus
-from fareej.leases.models import Lease
 
 PAGE_SIZE = PagePagination.page_size
 
@@ -39,7 +36,6 @@ class QueuePage:
     results: list[QueueItem]
     # Every kind with an item in the chosen communities, whatever the `kind` filter.
     kind_counts: list[dict[str, Any]]
-    oldest_application: Lease | None
 
 
 def get_queue_page(
@@ -55,13 +51,11 @@ def get_queue_page(
     listed_sources = {key: sources[key] for key in counts if kind in (None, key)}
     count = sum(counts[key] for key in listed_sources)
     offset = (page - 1) * PAGE_SIZE
-    applications = listed_sources.get(QueueKind.APPLICATION) if page == 1 else None
     return QueuePage(
         count=count,
         next_page=page + 1 if offset + PAGE_SIZE < count else None,
         results=_get_items(listed_sources, offset) if offset < count else [],
         kind_counts=[{"kind": key, "count": value} for key, value in counts.items()],
-        oldest_application=_get_oldest_application(applications.records) if applications else None,
     )
 
 
@@ -98,15 +92,3 @@ def _add_names(rows: list[QueueItem]) -> list[QueueItem]:
         }
         for row in rows
     ]
-
-
-def _get_oldest_application(applications: QuerySet[Lease]) -> Lease | None:
-    """Return the oldest application, with the `document_count` of identity types provided."""
-    documents = Document.objects.filter(user=OuterRef("user"), type__in=IDENTITY_TYPES)
-    provided_types = documents.exclude(status=DocumentStatus.REJECTED).distinct("type")
-    return (
-        applications.annotate(document_count=SubqueryCount(provided_types))
-        .select_related("unit", "user")
-        .order_by("created_at", "id")
-        .first()
-    )

@@ -46,13 +46,10 @@ def search_tenancies(staff: User, text: str) -> QuerySet[Lease]:
     text = normalize_digits(text)
     leases = get_staff_leases(staff)
     # A UNION lets each side use its own index. An OR across the two joins would use neither.
-    matching_ids = (
-        Lease.objects.filter(_build_tenant_condition(text))
-        .values("id")
-        .union(Lease.objects.filter(_build_unit_condition(text)).values("id"))
-    )
+    tenant_matches = leases.filter(_build_tenant_condition(text)).values("id")
+    unit_matches = leases.filter(_build_unit_condition(text)).values("id")
     return (
-        leases.filter(id__in=matching_ids)
+        Lease.objects.filter(id__in=tenant_matches.union(unit_matches))
         .alias(is_open=Q(status__in=OPEN_STATUSES))
         .select_related("unit__community", "user")
         .order_by("-is_open", "user__full_name", "start_date", "id")

@@ -11,7 +11,6 @@ from fareej.tickets.serializers import TicketSummarySerializer
 
 class LeaseCardSerializer(serializers.Serializer[LeaseCard]):
     lease = LeaseSerializer()
-    cancel_reason = serializers.CharField(source="lease.cancel_reason")
     move_request = MoveRequestSerializer(allow_null=True)
     renewal_stage = serializers.ChoiceField(RenewalStage.choices, allow_null=True)
 

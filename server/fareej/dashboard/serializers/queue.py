@@ -5,7 +5,7 @@ from rest_framework import serializers
 from fareej.dashboard.selectors.queue import QueueItem, QueuePage
 from fareej.dashboard.selectors.queue_sources import QueueKind
 from fareej.documents.models import DocumentType
-from fareej.leases.models import Lease, MoveStatus
+from fareej.leases.models import MoveStatus
 
 MAX_PAGE = 10_000
 
@@ -35,22 +35,8 @@ class QueueKindCountSerializer(serializers.Serializer[Any]):
     count = serializers.IntegerField()
 
 
-class QueueApplicationSerializer(serializers.Serializer[Lease]):
-    id = serializers.UUIDField()
-    full_name = serializers.CharField(source="user.full_name")
-    unit_code = serializers.CharField(source="unit.code")
-    cover_key = serializers.UUIDField(source="unit.cover_key", allow_null=True)
-    start_date = serializers.DateField()
-    annual_rent = serializers.IntegerField()
-    deposit_amount = serializers.IntegerField()
-    instalments = serializers.IntegerField()
-    document_count = serializers.IntegerField(help_text="Identity document types provided.")
-    created_at = serializers.DateTimeField()
-
-
 class QueuePageSerializer(serializers.Serializer[QueuePage]):
     count = serializers.IntegerField()
     next_page = serializers.IntegerField(allow_null=True)
     results = QueueItemSerializer(many=True)
     kind_counts = QueueKindCountSerializer(many=True)
-    oldest_application = QueueApplicationSerializer(allow_null=True, help_text="Page 1 only.")
