@@ -20,9 +20,9 @@ from fareej.leases.services.locks import send_lease_hint
 from fareej.move_outs.models import Settlement, SettlementLine
 from fareej.move_outs.selectors import get_unpaid_tenancy_charges
 from fareej.move_outs.services.locks import lock_move_out
-from fareej.move_outs.services.notices import notify_resident
 from fareej.move_outs.settlements import build_settlement, get_vacating_date
 from fareej.news.services.responses import withdraw_future_rsvps
+from fareej.notifications.services.outbox import queue_mail, queue_push
 from fareej.payments.services.ledger import create_fee, void_unpaid_charges
 
 BALANCE_DESCRIPTION = "Move-out balance"
@@ -46,12 +46,7 @@ def complete_move_out(
     _end_lease(move_out)
     _end_community_access(lease)
     record_decision(subject=move_out, staff=staff, action=DecisionAction.COMPLETED)
-    notify_resident(
-        lease,
-        title="Your move-out is complete",
-        body=_describe_balance(settlement),
-        mail_details=_format_statement(settlement),
-    )
+    _send_settlement(settlement)
     send_lease_hint(lease)
     return settlement
 
@@ -97,6 +92,14 @@ def _end_community_access(lease: Lease) -> None:
     if not other_leases.filter(status__in=AUDIENCE_STATUSES).exists():
         withdraw_future_rsvps(user=lease.user, community_id=lease.community_id)
     send_hint("account", user_ids=[lease.user_id])
+
+
+def _send_settlement(settlement: Settlement) -> None:
+    lease = settlement.lease
+    title = "Your move-out is complete"
+    summary = _describe_balance(settlement)
+    queue_push([lease.user_id], title=title, body=summary, route=f"/leases/{lease.id}/move-out")
+    queue_mail(lease.user_id, subject=title, body=f"{summary}\n\n{_format_statement(settlement)}")
 
 
 def _describe_balance(settlement: Settlement) -> str:

@@ -11,9 +11,9 @@ from fareej.core.formatting import format_date
 from fareej.decisions.models import DecisionAction
 from fareej.decisions.services import record_decision
 from fareej.leases.models import Lease, MoveRequest, MoveStatus, MoveType
-from fareej.leases.services.locks import lock_lease, send_lease_hint
+from fareej.leases.services.locks import lock_lease
+from fareej.leases.services.notifications import notify_lease_decision
 from fareej.move_outs.services.locks import lock_move_out
-from fareej.move_outs.services.notices import notify_resident
 from fareej.move_outs.services.requests import check_move_out_allowed
 from fareej.move_outs.windows import (
     get_earliest_staff_move_out_date,
@@ -68,16 +68,16 @@ def _schedule(move_out: MoveRequest, *, staff: User, vacating_date: date, title:
     move_out.save()
     record_decision(subject=move_out, staff=staff, action=DecisionAction.SCHEDULED)
     body = f"Your last day at {lease.unit} is {format_date(vacating_date)}."
-    notify_resident(lease, title=title, body=body)
-    send_lease_hint(lease)
+    notify_lease_decision(lease, title=title, body=body, route=f"/leases/{lease.id}/move-out")
 
 
 def _reject(move_out: MoveRequest, *, reason: str, title: str) -> None:
     move_out.status = MoveStatus.REJECTED
     move_out.reject_reason = reason
     move_out.save(update_fields=["status", "reject_reason"])
-    notify_resident(move_out.lease, title=title, body=reason)
-    send_lease_hint(move_out.lease)
+    notify_lease_decision(
+        move_out.lease, title=title, body=reason, route=f"/leases/{move_out.lease_id}/move-out"
+    )
 
 
 def _check_vacating_date(lease: Lease, vacating_date: date) -> None:

@@ -11,12 +11,12 @@ from fareej.core.errors import ConflictError
 from fareej.core.formatting import format_amount, format_date
 from fareej.decisions.models import DecisionAction
 from fareej.decisions.services import build_already_decided_error, record_decision
-from fareej.leases.services.locks import lock_lease, send_lease_hint
+from fareej.leases.services.locks import lock_lease
+from fareej.leases.services.notifications import notify_lease_decision
 from fareej.notifications.services.outbox import queue_push
 from fareej.renewals.models import RenewalOffer
 from fareej.renewals.selectors import get_offer, get_unanswered_offers
 from fareej.renewals.services.checks import check_renewable
-from fareej.renewals.services.notices import notify_resident
 from fareej.renewals.terms import calculate_next_term
 from fareej.renewals.windows import (
     RENEWAL_WINDOW,
@@ -84,5 +84,4 @@ def _announce_offer(offer: RenewalOffer, *, staff: User, title: str) -> None:
         subject=offer, staff=staff, action=DecisionAction.CREATED, reason=f"Offer of {rent}"
     )
     body = f"Stay another year at {lease.unit} for {rent}, from {start_date}."
-    notify_resident(lease, title=title, body=body)
-    send_lease_hint(lease)
+    notify_lease_decision(lease, title=title, body=body, route=f"/leases/{lease.id}")

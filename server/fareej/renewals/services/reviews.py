@@ -10,10 +10,9 @@ from fareej.core.formatting import format_date
 from fareej.decisions.models import DecisionAction
 from fareej.decisions.services import build_already_decided_error, record_decision
 from fareej.leases.models import Lease, LeaseStatus
-from fareej.leases.services.locks import lock_lease, send_lease_hint
+from fareej.leases.services.locks import lock_lease
+from fareej.leases.services.notifications import notify_lease_decision
 from fareej.payments.services.ledger import create_rent_charges
-from fareej.renewals.selectors import get_previous_lease
-from fareej.renewals.services.notices import notify_resident
 
 
 @transaction.atomic
@@ -23,12 +22,12 @@ def approve_renewal(*, staff: User, renewal_id: UUID) -> None:
     renewal.save(update_fields=["approved_at"])
     create_rent_charges(lease=renewal)
     record_decision(subject=renewal, staff=staff, action=DecisionAction.APPROVED)
-    notify_resident(
+    notify_lease_decision(
         renewal,
         title="Your renewal is approved",
         body=f"Your new lease at {renewal.unit} starts on {format_date(renewal.start_date)}.",
+        route=f"/leases/{renewal.id}",
     )
-    send_lease_hint(renewal)
 
 
 @transaction.atomic
@@ -39,10 +38,12 @@ def reject_renewal(*, staff: User, renewal_id: UUID, reason: str) -> None:
     renewal.reject_reason = reason
     renewal.save(update_fields=["status", "rejected_at", "reject_reason"])
     record_decision(subject=renewal, staff=staff, action=DecisionAction.REJECTED, reason=reason)
-    notify_resident(
-        get_previous_lease(renewal), title="We couldn't approve your renewal", body=reason
+    notify_lease_decision(
+        renewal,
+        title="We couldn't approve your renewal",
+        body=reason,
+        route=f"/leases/{renewal.previous_lease_id}",
     )
-    send_lease_hint(renewal)
 
 
 def _lock_undecided_renewal(renewal_id: UUID) -> Lease:

@@ -7,10 +7,10 @@ from django.utils import timezone
 
 from fareej.core.formatting import format_date
 from fareej.leases.models import Lease, LeaseStatus
-from fareej.leases.services.locks import lock_lease, send_lease_hint
+from fareej.leases.services.locks import lock_lease
+from fareej.leases.services.notifications import notify_lease_decision
 from fareej.payments.services.ledger import create_rent_charges
 from fareej.renewals.selectors import get_previous_lease
-from fareej.renewals.services.notices import notify_resident
 
 
 def activate_due_renewals() -> None:
@@ -34,9 +34,9 @@ def activate_renewal(*, renewal_id: UUID) -> None:
     renewal.save(update_fields=["status"])
     if renewal.approved_at is None:
         create_rent_charges(lease=renewal)
-    notify_resident(
+    notify_lease_decision(
         renewal,
         title="Your new lease has started",
         body=f"{renewal.unit} is your home until {format_date(renewal.end_date)}.",
+        route=f"/leases/{renewal.id}",
     )
-    send_lease_hint(renewal)
