@@ -41,7 +41,7 @@ class FeedViewSet(ReadOnlyModelViewSet[Announcement]):
         responses.create_rsvp(user=get_user(request), announcement_id=self.get_object().id)
         return self.retrieve(request)
 
-    @extend_schema(operation_id="withdrawRsvp", responses=AnnouncementSerializer)
+    @extend_schema(operation_id="withdrawRsvp", responses={200: AnnouncementSerializer})
     @create_rsvp.mapping.delete
     def withdraw_rsvp(self, request: Request, pk: str) -> Response:
         responses.withdraw_rsvp(user=get_user(request), announcement_id=self.get_object().id)

@@ -1,0 +1,15 @@
+import { loadE2eEnvironment } from './environment';
+import { IN_SERVER, runCommand, runServers } from './processes';
+
+const env = loadE2eEnvironment();
+
+runCommand(`${IN_SERVER} python manage.py prepare_database --reset`, env);
+runCommand('npm run export:preview', env);
+
+runServers(
+  {
+    api: `${IN_SERVER} gunicorn config.wsgi --bind ${env.DEV_HOST}:${env.API_PORT} --workers 2 --threads 8 --access-logfile /dev/null --log-level warning`,
+    app: `sirv dev/dist --single --dev --quiet --host ${env.DEV_HOST} --port ${env.METRO_PORT}`,
+  },
+  env,
+);

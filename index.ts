@@ -1,0 +1,4 @@
+import { createProductionAdapters } from '@/adapters/production-adapters';
+import { registerApp } from '@/register-app';
+
+registerApp(createProductionAdapters());

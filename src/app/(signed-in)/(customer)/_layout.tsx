@@ -1,0 +1,3 @@
+export { RoleLayout as default } from '@/components/navigation/role-layout';
+
+export const unstable_settings = { anchor: '(tabs)' };

@@ -1,0 +1,26 @@
+import { Stack } from 'expo-router';
+
+import { stackOptions } from '@/components/navigation/stack-options';
+import { AccountProvider } from '@/providers/account-provider';
+import { useSessionStore } from '@/stores/session-store';
+
+export function SignedInLayout() {
+  const user = useSessionStore((state) => state.session?.user);
+  if (!user) return null;
+
+  return (
+    <AccountProvider key={user.id} user={user}>
+      <Stack screenOptions={stackOptions}>
+        <Stack.Protected guard={!user.hasProfile}>
+          <Stack.Screen name="welcome" />
+        </Stack.Protected>
+        <Stack.Protected guard={user.hasProfile && user.role !== 'staff'}>
+          <Stack.Screen name="(customer)" />
+        </Stack.Protected>
+        <Stack.Protected guard={user.hasProfile && user.role === 'staff'}>
+          <Stack.Screen name="staff" />
+        </Stack.Protected>
+      </Stack>
+    </AccountProvider>
+  );
+}

@@ -1,0 +1,148 @@
+import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useBottomInset } from '@/components/layout/tab-screen-context';
+import { Column } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { ANIMATION_DURATION_MS, colors, radius, SCREEN_PADDING, spacing } from '@/constants/theme';
+
+const ENTRY_OFFSET = 160;
+const CLOSE_DRAG_DISTANCE = 80;
+
+export interface SheetControls {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+interface SheetProps extends SheetControls {
+  title: string;
+  subtitle?: string;
+  /** Shown above a centred title. */
+  illustration?: ReactNode;
+  /** Stays in view while `children` scroll. */
+  toolbar?: ReactNode;
+  children?: ReactNode;
+  footer?: ReactNode;
+  /** Called once the sheet has gone. iOS cannot present another sheet or a picker before that. */
+  onDismissed?: () => void;
+}
+
+export function Sheet({ isOpen, onDismissed, ...props }: SheetProps) {
+  useAndroidDismissal(isOpen, onDismissed);
+  return (
+    <Modal
+      visible={isOpen}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={props.title}
+      onRequestClose={props.onClose}
+      onDismiss={onDismissed}
+    >
+      <SheetPanel {...props} />
+    </Modal>
+  );
+}
+
+/** `Modal` does not call `onDismiss` on Android. */
+function useAndroidDismissal(isOpen: boolean, onDismissed: (() => void) | undefined) {
+  const wasOpen = useRef(isOpen);
+  const reportDismissal = useEffectEvent(() => onDismissed?.());
+  useEffect(() => {
+    if (Platform.OS === 'android' && wasOpen.current && !isOpen) reportDismissal();
+    wasOpen.current = isOpen;
+  }, [isOpen]);
+}
+
+function SheetPanel({
+  title,
+  subtitle,
+  illustration,
+  toolbar,
+  children,
+  footer,
+  onClose,
+}: Omit<SheetProps, 'isOpen'>) {
+  const insets = useSafeAreaInsets();
+  const paddingBottom = useBottomInset();
+  const offset = useSharedValue(ENTRY_OFFSET);
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  useEffect(() => offset.set(withTiming(0, { duration: ANIMATION_DURATION_MS })), [offset]);
+
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
+    .onEnd(({ translationY }) => {
+      if (translationY > CLOSE_DRAG_DISTANCE) onClose();
+      offset.set(withTiming(0, { duration: ANIMATION_DURATION_MS }));
+    });
+  const isCentered = illustration !== undefined;
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <Pressable role="button" aria-label="Close" style={styles.backdrop} onPress={onClose} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={spacing.md - paddingBottom}
+        style={[styles.positioner, { marginTop: insets.top + spacing.sm }]}
+      >
+        <Animated.View style={[styles.panel, { paddingBottom }, slide]}>
+          <GestureDetector gesture={drag}>
+            <View collapsable={false} style={styles.header}>
+              <View style={styles.handle} />
+              {illustration}
+              <Column gap="xs">
+                <Text
+                  role="heading"
+                  variant={isCentered ? 'title' : 'heading'}
+                  isCentered={isCentered}
+                >
+                  {title}
+                </Text>
+                {subtitle && (
+                  <Text color="textSecondary" isCentered={isCentered}>
+                    {subtitle}
+                  </Text>
+                )}
+              </Column>
+              {toolbar}
+            </View>
+          </GestureDetector>
+          {children && (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          )}
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
+  positioner: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  panel: {
+    flexShrink: 1,
+    borderTopStartRadius: radius.panel,
+    borderTopEndRadius: radius.panel,
+    backgroundColor: colors.card,
+  },
+  header: { gap: spacing.lg, paddingHorizontal: SCREEN_PADDING, paddingVertical: spacing.md },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    borderRadius: radius.pill,
+    backgroundColor: colors.border,
+  },
+  content: { gap: spacing.lg, paddingHorizontal: SCREEN_PADDING, paddingBottom: spacing.sm },
+  footer: { gap: spacing.sm, paddingHorizontal: SCREEN_PADDING, paddingTop: spacing.sm },
+});
