@@ -1,0 +1,1 @@
+export { StaffNewsScreen as default } from '@/components/news/staff-news-screen';

@@ -1,0 +1,1 @@
+export { StaffPostScreen as default } from '@/components/news/staff-post-screen';
