@@ -4,7 +4,7 @@ import { IN_SERVER, runCommand, runServers } from './processes';
 const env = loadE2eEnvironment();
 
 runCommand(`${IN_SERVER} python manage.py prepare_database --reset`, env);
-runCommand('npm run export:preview', env);
+runCommand('npm run export:preview', process.env);
 
 runServers(
   {
