@@ -15,10 +15,10 @@ from hypothesis.stateful import (
     run_state_machine_as_test,
 )
 
+from dev.factories.applications import create_approved_lease
 from dev.factories.homes import create_unit
 from dev.factories.payments import create_ledger
-from dev.factories.people import create_user
-from dev.factories.tenancy import IBAN, create_ending_lease
+from dev.factories.tenancy import IBAN, create_ending_lease, create_renewal
 from dev.fakes.payment_provider import build_event
 from fareej.communities.models import Unit
 from fareej.core.errors import DomainError
@@ -69,25 +69,38 @@ class TenancyMachine(RuleBasedStateMachine):
     def teardown(self):
         transaction.savepoint_rollback(self.savepoint_id)
 
-    @initialize(
-        rent=rents, days_left=st.sampled_from([2, -4, 35, 90, 121]), paid_count=st.integers(0, 4)
-    )
-    def create_portfolio(self, rent, days_left, paid_count):
-        """Start with one occupied unit and one approved application."""
-        lease = create_ending_lease(self.community, days_left=days_left, annual_rent=rent)
-        create_ledger(lease, paid_instalment_count=paid_count)
-        self.users = [create_user(), lease.user]
-        self.units = [create_unit(self.community, annual_rent=rent), lease.unit]
-        self.apply(user_index=0, unit_index=0, instalments=3)
-        self.advance_application(index=0)
+    @initialize(rent=rents, paid_count=st.integers(0, 4))
+    def create_portfolio(self, rent, paid_count):
+        """Start with a lease at each stage, so that a short sequence reaches every transition."""
+        renewing_lease, ending_lease = (
+            create_ending_lease(self.community, days_left=days_left, annual_rent=rent)
+            for days_left in (2, 35)
+        )
+        create_ledger(renewing_lease, paid_instalment_count=paid_count)
+        create_ledger(ending_lease, paid_instalment_count=paid_count)
+        create_renewal(renewing_lease, annual_rent=rent + 1)
+        approved_leases = [
+            create_approved_lease(create_unit(self.community), is_deposit_paid=is_deposit_paid)
+            for is_deposit_paid in (True, False)
+        ]
+        leases = [*approved_leases, ending_lease, renewing_lease]
+        self.users = [lease.user for lease in leases]
+        self.units = [lease.unit for lease in leases]
 
-    @rule(days=st.sampled_from([1, 3, 8, 31, 100, 280]), should_run_jobs=st.booleans())
-    def advance_clock(self, days, should_run_jobs):
+    @rule(days=st.sampled_from([3, 8]))
+    def advance_clock_by_days(self, days):
         self.clock.shift(timedelta(days=days))
-        if should_run_jobs:
-            run_lease_jobs()
+        run_lease_jobs()
 
-    @rule(user_index=st.integers(0, 1), unit_index=st.integers(0, 1), instalments=instalment_counts)
+    @rule(months=st.sampled_from([1, 3, 9]))
+    def advance_clock_by_months(self, months):
+        self.advance_clock_by_days(days=months * 31)
+
+    @rule()
+    def advance_clock_without_jobs(self):
+        self.clock.shift(timedelta(days=3))
+
+    @rule(user_index=st.integers(0, 3), unit_index=st.integers(0, 3), instalments=instalment_counts)
     def apply(self, user_index, unit_index, instalments):
         attempt(
             applications.submit_application,
@@ -252,6 +265,6 @@ def test_invariants_hold_through_random_operations(clock, community, staff):
     run_state_machine_as_test(
         lambda: TenancyMachine(clock=clock, community=community, staff=staff),
         settings=settings(
-            max_examples=40, stateful_step_count=40, suppress_health_check=list(HealthCheck)
+            max_examples=30, stateful_step_count=40, suppress_health_check=list(HealthCheck)
         ),
     )
