@@ -131,15 +131,17 @@ paths:
         schema:
           type: boolean
       - name: page
-        required: false
         in: query
-        description: A page number within the paginated result set.
+        description: A number past the last page gives the last page.
         schema:
           type: integer
+          minimum: 1
+          maximum: 100000
       - in: query
         name: search
         schema:
           type: string
+          maxLength: 100
       tags:
       - announcements
       security:
@@ -476,11 +478,12 @@ paths:
         schema:
           type: boolean
       - name: page
-        required: false
         in: query
-        description: A page number within the paginated result set.
+        description: A number past the last page gives the last page.
         schema:
           type: integer
+          minimum: 1
+          maximum: 100000
       tags:
       - amenities
       security:
@@ -630,11 +633,12 @@ paths:
       operationId: listPaidCharges
       parameters:
       - name: page
-        required: false
         in: query
-        description: A page number within the paginated result set.
+        description: A number past the last page gives the last page.
         schema:
           type: integer
+          minimum: 1
+          maximum: 100000
       tags:
       - charges
       security:
@@ -753,11 +757,12 @@ paths:
         schema:
           type: boolean
       - name: page
-        required: false
         in: query
-        description: A page number within the paginated result set.
+        description: A number past the last page gives the last page.
         schema:
           type: integer
+          minimum: 1
+          maximum: 100000
       tags:
       - enquiries
       security:
@@ -880,11 +885,12 @@ paths:
         description: A UUID string identifying this enquiry.
         required: true
       - name: page
-        required: false
         in: query
-        description: A page number within the paginated result set.
+        description: A number past the last page gives the last page.
         schema:
           type: integer
+          minimum: 1
+          maximum: 100000
       tags:
       - enquiries
       security:
@@ -1027,11 +1033,12 @@ paths:
       operationId: listLeases
       parameters:
       - name: page
-        required: false
         in: query
-        description: A page number within the paginated result set.
+        description: A number past the last page gives the last page.
         schema:
           type: integer
+          minimum: 1
+          maximum: 100000
       - in: query
         name: status
         schema:
@@ -1491,11 +1498,12 @@ paths:
           type: string
           format: uuid
       - name: page
-        required: false
         in: query
-        description: A page number within the paginated result set.
+        description: A number past the last page gives the last page.
         schema:
           type: integer
+          minimum: 1
+          maximum: 100000
       tags:
       - amenities
       security:
@@ -1625,11 +1633,12 @@ paths:
         description: A UUID string identifying this amenity.
         required: true
       - name: page
-        required: false
         in: query
-        description: A page number within the paginated result set.
+        description: A number past the last page gives the last page.
         schema:
           type: integer
+          minimum: 1
+          maximum: 100000
       tags:
       - amenities
       security:
@@ -1765,7 +1774,8 @@ paths:
         name: closeTime
         schema:
           type: string
-          format: time
+          format: time-local
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9])?$
         description: A value at or before the opening time means the next day.
         required: true
       - in: query
@@ -1779,7 +1789,8 @@ paths:
         name: openTime
         schema:
           type: string
-          format: time
+          format: time-local
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9])?$
         required: true
       - in: query
         name: slotMinutes
@@ -1821,15 +1832,17 @@ paths:
         schema:
           type: boolean
       - name: page
-        required: false
         in: query
-        description: A page number within the paginated result set.
+        description: A number past the last page gives the last page.
         schema:
           type: integer
+          minimum: 1
+          maximum: 100000
       - in: query
         name: search
         schema:
           type: string
+          maxLength: 100
       tags:
       - announcements
       security:
@@ -1976,11 +1989,12 @@ paths:
         description: A UUID string identifying this announcement.
         required: true
       - name: page
-        required: false
         in: query
-        description: A page number within the paginated result set.
+        description: A number past the last page gives the last page.
         schema:
           type: integer
+          minimum: 1
+          maximum: 100000
       tags:
       - announcements
       security:
@@ -2386,11 +2400,12 @@ paths:
       description: The enquiries of the caller's communities.
       parameters:
       - name: page
-        required: false
         in: query
-        description: A page number within the paginated result set.
+        description: A number past the last page gives the last page.
         schema:
           type: integer
+          minimum: 1
+          maximum: 100000
       - in: query
         name: status
         schema:
@@ -2487,11 +2502,12 @@ paths:
         description: A UUID string identifying this enquiry.
         required: true
       - name: page
-        required: false
         in: query
-        description: A page number within the paginated result set.
+        description: A number past the last page gives the last page.
         schema:
           type: integer
+          minimum: 1
+          maximum: 100000
       tags:
       - enquiries
       security:
@@ -3273,11 +3289,12 @@ paths:
       operationId: searchTenancies
       parameters:
       - name: page
-        required: false
         in: query
-        description: A page number within the paginated result set.
+        description: A number past the last page gives the last page.
         schema:
           type: integer
+          minimum: 1
+          maximum: 100000
       - in: query
         name: search
         schema:
@@ -3346,15 +3363,17 @@ paths:
           type: string
           format: uuid
       - name: page
-        required: false
         in: query
-        description: A page number within the paginated result set.
+        description: A number past the last page gives the last page.
         schema:
           type: integer
+          minimum: 1
+          maximum: 100000
       - in: query
         name: search
         schema:
           type: string
+          maxLength: 100
       - in: query
         name: status
         schema:
@@ -3531,11 +3550,12 @@ paths:
         description: A UUID string identifying this ticket.
         required: true
       - name: page
-        required: false
         in: query
-        description: A page number within the paginated result set.
+        description: A number past the last page gives the last page.
         schema:
           type: integer
+          minimum: 1
+          maximum: 100000
       tags:
       - tickets
       security:
@@ -3663,11 +3683,12 @@ paths:
           type: boolean
         description: Closed or cancelled.
       - name: page
-        required: false
         in: query
-        description: A page number within the paginated result set.
+        description: A number past the last page gives the last page.
         schema:
           type: integer
+          minimum: 1
+          maximum: 100000
       tags:
       - tickets
       security:
@@ -3790,11 +3811,12 @@ paths:
         description: A UUID string identifying this ticket.
         required: true
       - name: page
-        required: false
         in: query
-        description: A page number within the paginated result set.
+        description: A number past the last page gives the last page.
         schema:
           type: integer
+          minimum: 1
+          maximum: 100000
       tags:
       - tickets
       security:
@@ -3931,6 +3953,8 @@ paths:
         name: bedrooms
         schema:
           type: integer
+          minimum: 0
+          maximum: 4
       - in: query
         name: communityId
         schema:
@@ -3940,21 +3964,26 @@ paths:
         name: maxRent
         schema:
           type: integer
+          minimum: 0
+          maximum: 9999999999
       - in: query
         name: minRent
         schema:
           type: integer
+          minimum: 0
+          maximum: 9999999999
       - in: query
         name: moveInDate
         schema:
           type: string
           format: date
       - name: page
-        required: false
         in: query
-        description: A page number within the paginated result set.
+        description: A number past the last page gives the last page.
         schema:
           type: integer
+          minimum: 1
+          maximum: 100000
       - in: query
         name: sort
         schema:
@@ -4058,6 +4087,8 @@ paths:
         name: bedrooms
         schema:
           type: integer
+          minimum: 0
+          maximum: 4
       - in: query
         name: communityId
         schema:
@@ -4067,10 +4098,14 @@ paths:
         name: maxRent
         schema:
           type: integer
+          minimum: 0
+          maximum: 9999999999
       - in: query
         name: minRent
         schema:
           type: integer
+          minimum: 0
+          maximum: 9999999999
       - in: query
         name: moveInDate
         schema:
@@ -4130,11 +4165,13 @@ components:
           nullable: true
         openTime:
           type: string
-          format: time
+          format: time-local
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9])?$
           readOnly: true
         closeTime:
           type: string
-          format: time
+          format: time-local
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9])?$
           readOnly: true
         slotMinutes:
           type: integer
@@ -4161,10 +4198,12 @@ components:
       properties:
         openTime:
           type: string
-          format: time
+          format: time-local
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9])?$
         closeTime:
           type: string
-          format: time
+          format: time-local
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9])?$
           description: A value at or before the opening time means the next day.
         slotMinutes:
           type: integer
@@ -5501,10 +5540,12 @@ components:
       properties:
         openTime:
           type: string
-          format: time
+          format: time-local
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9])?$
         closeTime:
           type: string
-          format: time
+          format: time-local
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9])?$
           description: A value at or before the opening time means the next day.
         slotMinutes:
           type: integer
@@ -6808,11 +6849,13 @@ components:
           nullable: true
         openTime:
           type: string
-          format: time
+          format: time-local
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9])?$
           readOnly: true
         closeTime:
           type: string
-          format: time
+          format: time-local
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9])?$
           readOnly: true
         slotMinutes:
           type: integer
@@ -7548,6 +7591,7 @@ components:
           type: string
           writeOnly: true
           minLength: 1
+          maxLength: 16384
       required:
       - refresh
     UnitAmenity:
