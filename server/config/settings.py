@@ -162,7 +162,7 @@ REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["rest_framework_simplejwt.authentication.JWTAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["fareej.core.permissions.HasProfile"],
     "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
-    "DEFAULT_PARSER_CLASSES": ["djangorestframework_camel_case.parser.CamelCaseJSONParser"],
+    "DEFAULT_PARSER_CLASSES": ["fareej.core.json_parser.JsonParser"],
     "DEFAULT_PAGINATION_CLASS": "fareej.core.pagination.PagePagination",
     "DEFAULT_FILTER_BACKENDS": ["django_filters.rest_framework.DjangoFilterBackend"],
     "DEFAULT_SCHEMA_CLASS": "fareej.core.schema.ErrorAwareSchema",
@@ -174,6 +174,7 @@ REST_FRAMEWORK: dict[str, Any] = {
     "EXCEPTION_HANDLER": "fareej.core.error_handlers.handle_api_exception",
     "NUM_PROXIES": env.int("PROXY_COUNT", default=1),
     "TEST_REQUEST_DEFAULT_FORMAT": "json",
+    "TIME_INPUT_FORMATS": ["%H:%M", "%H:%M:%S"],
     "URL_FORMAT_OVERRIDE": None,
 }
 

@@ -1,6 +1,7 @@
 from typing import Any
 
 from rest_framework import serializers
+from rest_framework_simplejwt import serializers as jwt_serializers
 
 from fareej.accounts.countries import COUNTRY_NAMES
 from fareej.accounts.models import DeletionBlocker, User
@@ -72,6 +73,10 @@ class SessionSerializer(serializers.Serializer[Any]):
     access = serializers.CharField()
     refresh = serializers.CharField()
     user = UserSerializer()
+
+
+class TokenRefreshSerializer(jwt_serializers.TokenRefreshSerializer):
+    refresh = serializers.CharField(max_length=MAX_TOKEN_LENGTH, write_only=True)
 
 
 class SignOutSerializer(serializers.Serializer[Any]):

@@ -58,6 +58,8 @@ class SignInView(PublicAuthView):
 class RefreshView(TokenRefreshView):
     """Exchanges a refresh token for a new access token."""
 
+    serializer_class = serializers.TokenRefreshSerializer
+
 
 class SignOutView(PublicAuthView):
     @extend_schema(

@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from django.core.exceptions import ObjectDoesNotExist
+from django.core.exceptions import ObjectDoesNotExist, RequestDataTooBig
 from django.http import HttpRequest, JsonResponse
 from rest_framework.exceptions import NotFound, ValidationError
 from rest_framework.response import Response
@@ -18,6 +18,7 @@ ERRORS_BY_STATUS = {
     404: ("not_found", "This is no longer available."),
     405: ("method_not_allowed", "We couldn't read that request."),
     406: ("not_acceptable", "We couldn't read that request."),
+    413: ("request_too_large", "That's more than we can take at once. Please shorten it."),
     415: ("unsupported_media_type", "We couldn't read that request."),
     429: ("too_many_requests", "That's a lot of attempts. Please wait a little and try again."),
     500: ("server_error", "The problem is on our side. Please try again."),
@@ -30,6 +31,8 @@ def handle_api_exception(exception: Exception, context: dict[str, Any]) -> Respo
         return Response(body, status=exception.status_code)
     if isinstance(exception, ValidationError):
         return Response(_build_validation_body(exception.detail), status=400)
+    if isinstance(exception, RequestDataTooBig):
+        return Response(_build_body(*ERRORS_BY_STATUS[413]), status=413)
     if isinstance(exception, ObjectDoesNotExist):
         exception = NotFound()
     response = exception_handler(exception, context)

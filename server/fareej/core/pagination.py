@@ -6,6 +6,8 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.serializers import BaseSerializer
 
+MAX_PAGE_NUMBER = 100_000
+
 
 class PagePagination(PageNumberPagination):
     page_size = 20
@@ -20,6 +22,16 @@ class PagePagination(PageNumberPagination):
         return Response(
             {"count": self.page.paginator.count, "next_page": next_page, "results": data}
         )
+
+    def get_schema_operation_parameters(self, view: Any) -> list[dict[str, Any]]:
+        return [
+            {
+                "name": self.page_query_param,
+                "in": "query",
+                "description": "A number past the last page gives the last page.",
+                "schema": {"type": "integer", "minimum": 1, "maximum": MAX_PAGE_NUMBER},
+            }
+        ]
 
     def get_paginated_response_schema(self, schema: dict[str, Any]) -> dict[str, Any]:
         return {
