@@ -1,3 +1,5 @@
+import { addDays, getToday } from '@/utils/dates';
+
 import {
   chooseFiles,
   expectText,
@@ -111,7 +113,7 @@ test('staff composer @main', async ({ openApp }) => {
   await pressButton(page, /^Community, /);
   await selectOption(getSheet(page), 'Creek Residences');
   await fillField(page, 'Title', "Farmers' market");
-  await pickDate(page, 'Starts', `${new Date().getFullYear() + 1}-01-23T08:00`);
+  await pickDate(page, 'Starts', `${addDays(getToday(), 12)}T08:00`);
   await fillField(page, 'Where', 'Palm courtyard');
   await fillField(page, 'Details', 'Local dates, honey and greens from twelve UAE farms.');
   await captureScreen(page, 'staff-compose');

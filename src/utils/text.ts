@@ -1,3 +1,5 @@
+const ARABIC_LETTER = /[\u0600-\u06FF]/;
+
 /** Counts code points after trimming, as the server does. */
 export function countCharacters(text: string): number {
   return Array.from(text.trim()).length;
@@ -9,6 +11,8 @@ export function getFirstName(fullName: string): string {
 
 export function getInitials(fullName: string): string {
   const letters = fullName.split(/\s+/).map((word) => Array.from(word)[0] ?? '');
+  // Two Arabic letters would join into a word.
+  if (ARABIC_LETTER.test(fullName)) return letters[0] ?? '';
   return (letters.length > 1 ? `${letters[0]}${letters.at(-1)}` : letters.join('')).toUpperCase();
 }
 
@@ -19,6 +23,6 @@ export function getInitials(fullName: string): string {
 export function joinParts(...parts: (string | false | null | undefined)[]): string {
   return parts
     .filter((part): part is string => Boolean(part))
-    .map((part) => (/[\u0600-\u06FF]/.test(part) ? `\u2068${part}\u2069` : part))
+    .map((part) => (ARABIC_LETTER.test(part) ? `\u2068${part}\u2069` : part))
     .join(' · ');
 }

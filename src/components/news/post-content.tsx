@@ -78,8 +78,8 @@ function PhasePill({ event }: { event: EventPost }) {
 
 function EventDetails({ event, dateAction }: { event: EventPost; dateAction: ReactNode }) {
   const { eventStart, eventEnd } = event;
-  const isOvernight = toDubaiTime(eventEnd).diff(eventStart, 'hours') >= 18;
-  const times = isOvernight
+  const lastsSeveralDays = toDubaiTime(eventEnd).diff(eventStart, 'hours') >= 18;
+  const times = lastsSeveralDays
     ? `${formatTime(eventStart)} – ${formatDay(eventEnd)}, ${formatTime(eventEnd)}`
     : formatTimeRange(eventStart, eventEnd);
   return (
@@ -90,7 +90,7 @@ function EventDetails({ event, dateAction }: { event: EventPost; dateAction: Rea
       <CardList>
         <ListRow
           leading={<DateTile date={eventStart} />}
-          title={toDubaiTime(eventStart).format('dddd D MMMM')}
+          title={toDubaiTime(eventStart).format('dddd D MMM')}
           subtitle={times}
           trailing={dateAction}
         />

@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Share from 'lucide-react-native/icons/share';
 import { useEffect } from 'react';
 
@@ -8,6 +10,8 @@ import { type EventPost, getEventPhase, isEvent } from '@/components/news/post';
 import { PostContent } from '@/components/news/post-content';
 import { POST_NOT_FOUND, PostLayout } from '@/components/news/post-layout';
 import { RsvpControls } from '@/components/news/rsvp-controls';
+import { CardList } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
 import { RoundButton } from '@/components/ui/round-button';
 import { SkeletonPhotoCards, SkeletonRows } from '@/components/ui/skeleton';
 import { TextLink } from '@/components/ui/text-link';
@@ -47,6 +51,14 @@ export function PostScreen() {
         ) : (
           <PostLayout post={post} query={query}>
             <PostContent post={post} />
+            <CardList>
+              <ListRow
+                icon={MessageCircle}
+                title="A question about this?"
+                subtitle="Ask the community team"
+                onPress={() => router.push('/enquiries/new')}
+              />
+            </CardList>
           </PostLayout>
         )
       }

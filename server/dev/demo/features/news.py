@@ -41,8 +41,8 @@ def _seed_notices(community: Community) -> None:
         community,
         title="New visitor parking bays",
         body="Twelve shaded bays open by the main gate from Monday. Guests can stay for four "
-        "hours.\n\nFor longer visits, register the car at https://parking.fareej.example or "
-        "write to security@fareej.example.",
+        "hours.\n\nFor longer visits, register the car at https://parking.fareej.example before "
+        "your guest arrives.",
         **_build_post(community, "notice-parking", hours_ago=2),
     )
     create_notice(
