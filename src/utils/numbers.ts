@@ -40,7 +40,7 @@ export function normalizeDigits(text: string): string {
 
 /** Returns the fils in a typed AED amount, or null if `text` is not one. */
 export function parseAmount(text: string): number | null {
-  const compactText = normalizeDigits(text).replace(/\s|^\s*AED|AED\s*$/gi, '');
+  const compactText = normalizeDigits(text).replace(/^\s*AED|AED\s*$|\s/gi, '');
   const [, dirhams, decimals = ''] = AMOUNT_PATTERN.exec(compactText) ?? [];
   return dirhams ? Number(dirhams.replace(/,/g, '') + decimals.padEnd(2, '0')) : null;
 }
