@@ -5,6 +5,7 @@ import { registerApp } from '@/register-app';
 
 import { createBrowserAdapters } from './fakes/browser-adapters';
 import { BrowserNotification } from './fakes/browser-push-gateway';
+import { fakePaymentSheet, TestCardSheet } from './fakes/payment-sheet';
 import { receiveFakePushes } from './fakes/push-delivery';
 import { AccountChooser, fakeSignInProvider } from './fakes/sign-in-provider';
 
@@ -19,11 +20,13 @@ const device = createDeviceAdapters();
 registerApp(
   {
     ...device,
+    paymentSheet: fakePaymentSheet,
     pushGateway: receiveFakePushes(device.pushGateway, device.secureStorage),
     signInProvider: fakeSignInProvider,
   },
   <>
     <AccountChooser />
+    <TestCardSheet />
     <BrowserNotification />
   </>,
 );

@@ -6,6 +6,7 @@ import type { FilePicker } from '@/adapters/file-picker';
 import type { FileSharing } from '@/adapters/file-sharing';
 import type { FileStore } from '@/adapters/file-store';
 import type { MapViewProps } from '@/adapters/map-view';
+import type { PaymentSheet } from '@/adapters/payment-sheet';
 import type { PushGateway } from '@/adapters/push-gateway';
 import type { SecureStorage } from '@/adapters/secure-storage';
 import type { SignInProvider } from '@/adapters/sign-in-provider';
@@ -23,5 +24,6 @@ export interface DeviceAdapters {
 
 /** Everything that the app needs from the phone and from providers. An entry point hands it in. */
 export interface Adapters extends DeviceAdapters {
+  paymentSheet: PaymentSheet;
   signInProvider: SignInProvider;
 }

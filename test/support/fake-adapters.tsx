@@ -32,6 +32,7 @@ export function createFakeAdapters() {
       deleteKeptFiles: jest.fn().mockResolvedValue(undefined),
     },
     MapView: () => null,
+    paymentSheet: { present: jest.fn().mockResolvedValue({ status: 'submitted' }) },
     pushGateway: {
       getPermission: jest.fn().mockResolvedValue('denied'),
       requestPermission: jest.fn().mockResolvedValue('granted'),

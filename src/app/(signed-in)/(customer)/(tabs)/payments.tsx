@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/navigation/not-found-screen';
+export { PaymentsScreen as default } from '@/components/payments/payments-screen';

@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+
+import type { OwnCharge } from '@/api/generated';
+import { ChargeRow } from '@/components/payments/charge-row';
+import { CardList } from '@/components/ui/card';
+import { Section } from '@/components/ui/section';
+
+interface ChargeSectionProps {
+  title: string;
+  charges: OwnCharge[];
+  showsUnitName: boolean;
+}
+
+export function hasSeveralUnits(charges: OwnCharge[]): boolean {
+  return new Set(charges.map(({ unitName }) => unitName)).size > 1;
+}
+
+export function ChargeSection({ title, charges, showsUnitName }: ChargeSectionProps) {
+  if (charges.length === 0) return null;
+  return (
+    <Section title={title}>
+      <CardList>
+        {charges.map((charge) => (
+          <ChargeRow
+            key={charge.id}
+            charge={charge}
+            caption={showsUnitName ? charge.unitName : undefined}
+            onPress={() => router.push(`/charges/${charge.id}`)}
+          />
+        ))}
+      </CardList>
+    </Section>
+  );
+}
