@@ -211,6 +211,15 @@ def test_deleted_staff_lose_their_communities(staff):
     assert not staff.assignments.exists()
 
 
+def test_ticket_of_deleted_staff_returns_to_open(lease, staff):
+    ticket = create_ticket(lease, status="assigned", assignee=staff)
+
+    delete_account(staff)
+
+    ticket.refresh_from_db()
+    assert (ticket.status, ticket.assignee) == ("open", None)
+
+
 def test_replies_of_deleted_staff_stay_in_the_customers_thread(community, resident, staff):
     enquiry = create_enquiry(resident, community)
     add_staff_reply(enquiry, staff, "Yes, you can.", created_at=timezone.now())

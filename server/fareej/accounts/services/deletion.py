@@ -9,6 +9,7 @@ from rest_framework_simplejwt.token_blacklist.models import OutstandingToken
 from fareej.accounts.models import Role, User
 from fareej.accounts.selectors import get_deletion_blockers
 from fareej.accounts.services.locks import lock_user
+from fareej.communities.selectors import get_staff_community_ids
 from fareej.core.errors import ConflictError
 from fareej.core.hints import send_hint
 from fareej.core.models import IdempotencyRecord
@@ -18,6 +19,7 @@ from fareej.media.models import MediaContext
 from fareej.media.services import delete_files
 from fareej.news.services.responses import withdraw_future_rsvps
 from fareej.payments.models import Refund
+from fareej.tickets.services.staff import unassign_tickets
 
 ANONYMOUS_NAME = "Deleted account"
 PERSONAL_MEDIA_CONTEXTS = [MediaContext.DOCUMENT, MediaContext.TICKET]
@@ -79,6 +81,7 @@ def _erase_bank_details(user: User) -> None:
 
 
 def _revoke_access(user: User) -> None:
+    unassign_tickets(staff=user, community_ids=get_staff_community_ids(user))
     user.assignments.all().delete()
     user.push_devices.all().delete()
     OutstandingToken.objects.filter(user=user).delete()

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/navigation/not-found-screen';
+export { MoreScreen as default } from '@/components/more/more-screen';

@@ -1,0 +1,1 @@
+export { DocumentReviewScreen as default } from '@/components/documents/document-review-screen';
