@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/navigation/not-found-screen';
+export { BookingsScreen as default } from '@/components/bookings/bookings-screen';

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/navigation/not-found-screen';
+export { StaffAmenitiesScreen as default } from '@/components/amenities/staff-amenities-screen';

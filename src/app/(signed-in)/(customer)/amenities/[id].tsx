@@ -1,0 +1,1 @@
+export { BookSlotScreen as default } from '@/components/bookings/book-slot-screen';

@@ -1,0 +1,1 @@
+export { PastBookingsScreen as default } from '@/components/bookings/past-bookings-screen';

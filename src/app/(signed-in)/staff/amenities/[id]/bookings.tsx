@@ -1,0 +1,1 @@
+export { DayBookingsScreen as default } from '@/components/amenities/day-bookings-screen';

@@ -1,0 +1,1 @@
+export { NewClosureScreen as default } from '@/components/amenities/new-closure-screen';

@@ -1,0 +1,1 @@
+export { EditAmenityScreen as default } from '@/components/amenities/amenity-editor-screens';

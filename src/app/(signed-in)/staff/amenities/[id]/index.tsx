@@ -1,0 +1,1 @@
+export { StaffAmenityScreen as default } from '@/components/amenities/staff-amenity-screen';

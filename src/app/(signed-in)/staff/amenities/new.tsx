@@ -1,0 +1,1 @@
+export { NewAmenityScreen as default } from '@/components/amenities/amenity-editor-screens';

@@ -1,0 +1,17 @@
+import Volleyball from 'lucide-react-native/icons/volleyball';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import type { Amenity } from '@/api/generated';
+import { Photo } from '@/components/media/photo';
+
+export const AMENITY_ICON = Volleyball;
+
+interface AmenityPhotoProps {
+  amenity: Amenity;
+  isFullSize?: boolean;
+  style: StyleProp<ViewStyle>;
+}
+
+export function AmenityPhoto({ amenity, ...photoProps }: AmenityPhotoProps) {
+  return <Photo fileKey={amenity.photoKey} fallbackIcon={AMENITY_ICON} {...photoProps} />;
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { ScreenQuery } from '@/components/layout/screen-query';
+import { Banner } from '@/components/ui/banner';
+
+interface InlineQueryStateProps<Data> {
+  query: ScreenQuery<Data>;
+  /** What the query loads, to complete "We couldn't load …": "the slots". */
+  subject: string;
+  skeleton: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+/** Like `QueryState`, for one section of a screen that has otherwise loaded. */
+export function InlineQueryState<Data>({
+  query,
+  subject,
+  skeleton,
+  children,
+}: InlineQueryStateProps<Data>) {
+  if (query.data !== undefined) return children(query.data);
+  if (query.isPaused) {
+    return <Banner tone="neutral" message={`We'll load ${subject} when you're back online.`} />;
+  }
+  if (query.error && !query.isFetching) {
+    return (
+      <Banner
+        tone="danger"
+        message={`We couldn't load ${subject}.`}
+        action={{ label: 'Try again', onPress: query.refetch }}
+      />
+    );
+  }
+  return (
+    <View accessible role="progressbar" aria-label="Loading">
+      {skeleton}
+    </View>
+  );
+}
