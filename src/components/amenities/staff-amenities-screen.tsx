@@ -33,7 +33,9 @@ export function StaffAmenitiesScreen() {
     <Screen
       title="Amenities"
       query={query}
-      action={<RoundButton icon={Plus} label="New amenity" variant="primary" onPress={openEditor} />}
+      action={
+        <RoundButton icon={Plus} label="New amenity" variant="primary" onPress={openEditor} />
+      }
       toolbar={
         hasSeveralCommunities && (
           <Row>
