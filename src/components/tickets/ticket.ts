@@ -7,8 +7,15 @@ import Trees from 'lucide-react-native/icons/trees';
 import Zap from 'lucide-react-native/icons/zap';
 
 import type { TicketCategory, TicketStatus, TicketSummary, VisitWindow } from '@/api/generated';
+import { buildNoLeaseState } from '@/components/layout/no-lease-state';
 import type { PillContent } from '@/components/ui/pill';
 import type { Tone } from '@/constants/theme';
+
+export const PHOTO_TILE_SIZE = 72;
+
+export const NO_HOME_STATE = buildNoLeaseState(
+  "Once you've moved in, you can report anything that needs fixing here.",
+);
 
 export const TICKET_STATUSES: Record<TicketStatus, PillContent> = {
   open: { label: 'Open', tone: 'warning' },
@@ -45,4 +52,13 @@ export function getTicketLocation({ unitCode, communityName }: TicketSummary): s
 
 export function isFinished({ status }: TicketSummary): boolean {
   return status === 'closed' || status === 'cancelled';
+}
+
+export function isUnresolved({ status }: TicketSummary): boolean {
+  return status === 'open' || status === 'assigned' || status === 'in_progress';
+}
+
+/** "This request is closed." or "This request is cancelled." */
+export function describeFinishedTicket({ status }: TicketSummary): string {
+  return `This request is ${TICKET_STATUSES[status].label.toLowerCase()}.`;
 }

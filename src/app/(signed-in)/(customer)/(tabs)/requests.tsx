@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/navigation/not-found-screen';
+export { TicketsScreen as default } from '@/components/tickets/tickets-screen';

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/navigation/not-found-screen';
+export { StaffTicketsScreen as default } from '@/components/tickets/staff-tickets-screen';

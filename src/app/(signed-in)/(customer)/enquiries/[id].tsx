@@ -1,0 +1,1 @@
+export { EnquiryScreen as default } from '@/components/enquiries/enquiry-screen';

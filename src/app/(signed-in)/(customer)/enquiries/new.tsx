@@ -1,0 +1,1 @@
+export { NewEnquiryScreen as default } from '@/components/enquiries/new-enquiry-screen';

@@ -1,0 +1,1 @@
+export { StaffEnquiryScreen as default } from '@/components/enquiries/staff-enquiry-screen';

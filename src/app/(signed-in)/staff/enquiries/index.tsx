@@ -1,0 +1,1 @@
+export { StaffEnquiriesScreen as default } from '@/components/enquiries/staff-enquiries-screen';

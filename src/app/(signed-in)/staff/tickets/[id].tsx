@@ -1,0 +1,1 @@
+export { StaffTicketScreen as default } from '@/components/tickets/staff-ticket-screen';
