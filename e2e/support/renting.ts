@@ -1,0 +1,49 @@
+import type { Page } from '@playwright/test';
+
+import { getSheet, pressButton, selectOption } from './actions';
+import { runScenario } from './server';
+
+export interface Listings {
+  communityName: string;
+  unitId: string;
+  prospect: string;
+  otherProspect: string;
+  staff: string;
+}
+
+interface ListingOptions {
+  annualRent?: number;
+  maxInstalments?: number;
+  prospectName?: string;
+}
+
+export function createListings(options?: ListingOptions) {
+  return runScenario<Listings>('renting/create_listings', options);
+}
+
+export function createApplication({ unitId, prospect }: Listings) {
+  return runScenario<{ leaseId: string }>('renting/create_application', { unitId, prospect });
+}
+
+export function createApprovedLease({ unitId, prospect }: Listings, isDepositPaid = false) {
+  return runScenario<{ leaseId: string }>('renting/create_approved_lease', {
+    unitId,
+    prospect,
+    isDepositPaid,
+  });
+}
+
+export function createMoveIn(leaseId: string) {
+  return runScenario<{ moveInId: string }>('renting/create_move_in', { leaseId });
+}
+
+export async function filterByCommunity(page: Page, communityName: string) {
+  await pressButton(page, /^Community, /);
+  await selectOption(getSheet(page), communityName);
+}
+
+export async function requestMoveIn(page: Page) {
+  await page.getByRole('checkbox', { name: /electricity and water/ }).click();
+  await page.getByRole('checkbox', { name: /signed the contract/ }).click();
+  await pressButton(page, 'Request move-in');
+}

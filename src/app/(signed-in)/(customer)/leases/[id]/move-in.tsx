@@ -1,0 +1,1 @@
+export { MoveInScreen as default } from '@/components/move-in/move-in-screen';

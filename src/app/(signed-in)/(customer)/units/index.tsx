@@ -1,0 +1,1 @@
+export { UnitSearchScreen as default } from '@/components/units/unit-search-screen';

@@ -1,0 +1,1 @@
+export { StaffApplicationScreen as default } from '@/components/applications/staff-application-screen';

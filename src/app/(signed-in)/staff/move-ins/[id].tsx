@@ -1,0 +1,1 @@
+export { StaffMoveInScreen as default } from '@/components/move-in/staff-move-in-screen';

@@ -1,0 +1,20 @@
+import type { Lease } from '@/api/generated';
+import { CardList } from '@/components/ui/card';
+import { DetailRow } from '@/components/ui/detail-row';
+import { formatDate } from '@/utils/dates';
+import { formatAmount, formatNumber } from '@/utils/numbers';
+
+export function LeaseTerms({ lease }: { lease: Lease }) {
+  return (
+    <CardList>
+      <DetailRow
+        label="Term"
+        value={`${formatDate(lease.startDate)} – ${formatDate(lease.endDate)}`}
+      />
+      <DetailRow label="Yearly rent" value={formatAmount(lease.annualRent)} />
+      <DetailRow label="Instalments" value={formatNumber(lease.instalments)} />
+      <DetailRow label="Deposit" value={formatAmount(lease.depositAmount)} />
+      <DetailRow label="Occupants" value={formatNumber(lease.occupants)} />
+    </CardList>
+  );
+}

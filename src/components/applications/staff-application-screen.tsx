@@ -1,0 +1,119 @@
+import { router } from 'expo-router';
+
+import type { Lease, StaffApplication } from '@/api/generated';
+import {
+  ApproveApplicationSheet,
+  CancelLeaseSheet,
+  RejectApplicationSheet,
+} from '@/components/applications/application-sheets';
+import { DepositBanner } from '@/components/applications/deposit-banner';
+import { LeaseTerms } from '@/components/applications/lease-terms';
+import { ReviewDocuments } from '@/components/applications/review-documents';
+import { ScheduleRows } from '@/components/applications/schedule-rows';
+import { QueryScreen } from '@/components/layout/query-state';
+import { Screen } from '@/components/layout/screen';
+import type { ScreenQuery } from '@/components/layout/screen-query';
+import { ScrollContent } from '@/components/layout/scroll-content';
+import { LEASE_STATUS_PILLS } from '@/components/leases/lease-pills';
+import { Banner } from '@/components/ui/banner';
+import { Button, WriteButton } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { DecisionHistory } from '@/components/ui/decision-history';
+import { PersonCard } from '@/components/ui/person-card';
+import { Pill } from '@/components/ui/pill';
+import { Section } from '@/components/ui/section';
+import { Row } from '@/components/ui/stack';
+import { UnitSummaryCard } from '@/components/units/unit-summary-card';
+import { useDisclosure } from '@/hooks/use-disclosure';
+import { useRouteId } from '@/hooks/use-route-id';
+import { useStaffApplication } from '@/queries/use-applications';
+import { countDaysUntil, formatDate, formatShortDate } from '@/utils/dates';
+
+export function StaffApplicationScreen() {
+  const query = useStaffApplication(useRouteId());
+  return (
+    <QueryScreen title="Application" query={query} subject="this application">
+      {(review) => <ApplicationReview review={review} query={query} />}
+    </QueryScreen>
+  );
+}
+
+function ApplicationReview({ review, query }: { review: StaffApplication; query: ScreenQuery }) {
+  const { lease, applicant, schedule, deposit, documents, decisions } = review;
+  const approveSheet = useDisclosure();
+  const rejectSheet = useDisclosure();
+  const cancelSheet = useDisclosure();
+  const isOpen = lease.status === 'applied' || lease.status === 'approved';
+
+  function renderActions() {
+    if (lease.status === 'applied') {
+      return (
+        <Row>
+          <WriteButton label="Reject" variant="secondary" isFlexible onPress={rejectSheet.open} />
+          <WriteButton label="Approve" isFlexible onPress={approveSheet.open} />
+        </Row>
+      );
+    }
+    return (
+      <Row>
+        {lease.status === 'approved' && (
+          <WriteButton
+            label="Cancel lease"
+            variant="danger"
+            isFlexible
+            onPress={cancelSheet.open}
+          />
+        )}
+        <Button
+          label="Open tenancy"
+          variant="secondary"
+          isFlexible
+          onPress={() => router.push(`/staff/tenancies/${lease.id}`)}
+        />
+      </Row>
+    );
+  }
+
+  return (
+    <Screen title="Application" query={query} footer={renderActions()}>
+      <ScrollContent query={query}>
+        <StatusBanner lease={lease} />
+        <DepositBanner lease={lease} deposit={deposit} />
+        <UnitSummaryCard
+          unit={lease.unit}
+          trailing={<Pill {...LEASE_STATUS_PILLS[lease.status]} />}
+        />
+        <PersonCard person={applicant} caption={`Applied ${formatShortDate(lease.createdAt)}`} />
+        {isOpen && <ReviewDocuments documents={documents} />}
+        <Section title="Terms">
+          <LeaseTerms lease={lease} />
+        </Section>
+        <Section title="Rent schedule">
+          <Card>
+            <ScheduleRows instalments={schedule} />
+          </Card>
+        </Section>
+        <DecisionHistory decisions={decisions} />
+      </ScrollContent>
+      <ApproveApplicationSheet {...approveSheet.sheetProps} lease={lease} />
+      <RejectApplicationSheet {...rejectSheet.sheetProps} lease={lease} />
+      <CancelLeaseSheet {...cancelSheet.sheetProps} lease={lease} />
+    </Screen>
+  );
+}
+
+function StatusBanner({ lease }: { lease: Lease }) {
+  if (lease.rejectReason) return <Banner title="Rejected." message={lease.rejectReason} />;
+  if (lease.cancelReason) return <Banner title="Cancelled." message={lease.cancelReason} />;
+  if (lease.status === 'cancelled') return <Banner message="The applicant withdrew." />;
+  if (lease.status === 'applied' && countDaysUntil(lease.startDate) < 0) {
+    return (
+      <Banner
+        tone="warning"
+        title="The start date has passed."
+        message={`If you approve, rent still runs from ${formatDate(lease.startDate)}.`}
+      />
+    );
+  }
+  return null;
+}
