@@ -7272,6 +7272,10 @@ components:
         offerWindowStartDate:
           type: string
           format: date
+        pendingRenewalId:
+          type: string
+          format: uuid
+          nullable: true
         openMoveRequest:
           allOf:
           - $ref: '#/components/schemas/MoveRequest'
@@ -7292,6 +7296,7 @@ components:
       - offerWindowStartDate
       - offeredRent
       - openMoveRequest
+      - pendingRenewalId
       - tenant
     TenancySummary:
       type: object

@@ -59,7 +59,7 @@ export function findCachedRow<Item extends Row>(
 }
 
 /** A row repeats across pages when an insert shifts it between two requests. */
-function mergePages<Item extends Row>({ pages }: InfiniteData<Page<Item>>): PagedRows<Item> {
+export function mergePages<Item extends Row>({ pages }: InfiniteData<Page<Item>>): PagedRows<Item> {
   const rowsById = new Map(pages.flatMap((page) => page.results).map((row) => [row.id, row]));
   return { count: pages.at(-1)?.count ?? 0, rows: [...rowsById.values()] };
 }

@@ -5,6 +5,7 @@ import pytest
 from dev.factories.documents import create_document
 from dev.factories.homes import create_lease, create_unit
 from dev.factories.people import create_user
+from dev.factories.tenancy import create_renewal
 from fareej.decisions.services import record_decision
 from tests.dashboard.helpers import create_move
 from tests.helpers import ApiClient, get_values
@@ -91,6 +92,21 @@ def test_tenancy_lists_the_documents_of_its_tenant(lease, prospect, staff):
     documents = get_tenancy(staff, lease).json()["documents"]
 
     assert [document["type"] for document in documents] == ["visa"]
+
+
+def test_tenancy_lists_only_the_governing_document_of_a_type(lease, staff):
+    for status in ("accepted", "pending", "rejected"):
+        create_document(lease.user, "visa", status=status)
+
+    documents = get_tenancy(staff, lease).json()["documents"]
+
+    assert [document["status"] for document in documents] == ["pending"]
+
+
+def test_tenancy_links_to_its_pending_renewal(lease, staff):
+    renewal = create_renewal(lease)
+
+    assert get_tenancy(staff, lease).json()["pendingRenewalId"] == str(renewal.id)
 
 
 def test_documents_are_hidden_once_the_tenant_has_no_open_lease(community, staff):

@@ -14,9 +14,12 @@ import type { PagedQuery, Row } from '@/queries/paging';
 interface PagedListProps<Item> extends QueryFallbackProps {
   query: PagedQuery<Item>;
   renderRow: (row: Item, index: number, rows: Item[]) => ReactElement;
-  empty: StateViewProps;
+  /** Null when `header` is content enough for a list with no rows. */
+  empty: StateViewProps | null;
   /** Scrolls with the rows. */
   header?: ReactNode;
+  /** Follows the last row of the last page. */
+  footer?: ReactNode;
   /** Draws the rows as one card with dividers, instead of spacing them apart. */
   isGrouped?: boolean;
 }
@@ -27,6 +30,7 @@ export function PagedList<Item extends Row>({
   renderRow,
   empty,
   header,
+  footer,
   isGrouped,
   skeleton = <SkeletonRows />,
   ...fallbackProps
@@ -70,8 +74,14 @@ export function PagedList<Item extends Row>({
               <View />
             </View>
           }
-          ListEmptyComponent={<StateView {...empty} />}
-          ListFooterComponent={<NextPageStatus query={query} />}
+          ListEmptyComponent={empty && <StateView {...empty} />}
+          ListFooterComponent={
+            footer && !query.hasNextPage ? (
+              <View style={styles.footer}>{footer}</View>
+            ) : (
+              <NextPageStatus query={query} />
+            )
+          }
           onEndReached={loadNextPage}
         />
       )}
@@ -100,6 +110,7 @@ function NextPageStatus<Item>({ query }: { query: PagedQuery<Item> }) {
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: SCREEN_PADDING },
   header: { gap: spacing.md },
+  footer: { marginTop: spacing.md },
   spaced: { paddingBottom: spacing.md },
   status: { marginVertical: spacing.md },
 });

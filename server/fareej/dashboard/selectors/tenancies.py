@@ -3,18 +3,19 @@ from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
-from django.db.models import Q, QuerySet
+from django.db.models import OuterRef, Q, QuerySet, Subquery
 
 from fareej.accounts.models import User
 from fareej.core.parsing import normalize_digits
 from fareej.decisions.models import Decision
 from fareej.decisions.selectors import get_decisions
-from fareej.documents.models import Document
+from fareej.documents.models import Document, DocumentStatus
 from fareej.documents.selectors import get_staff_documents
 from fareej.leases.models import (
     OPEN_MOVE_STATUSES,
     OPEN_STATUSES,
     Lease,
+    LeaseStatus,
     MoveRequest,
     MoveType,
 )
@@ -36,6 +37,7 @@ class HistoryEntry:
 class Tenancy:
     lease: Lease
     offer_window_start_date: date
+    pending_renewal_id: UUID | None
     open_move_request: MoveRequest | None
     documents: list[Document]
     history: list[HistoryEntry]
@@ -57,20 +59,33 @@ def search_tenancies(staff: User, text: str) -> QuerySet[Lease]:
 
 
 def get_tenancy(staff: User, lease_id: UUID) -> Tenancy:
-    leases = get_staff_leases(staff).select_related("unit__community", "user", "renewal_offer")
-    lease = leases.get(id=lease_id)
+    pending_renewals = Lease.objects.filter(
+        previous_lease=OuterRef("pk"), status=LeaseStatus.RENEWAL_PENDING
+    )
+    lease = (
+        get_staff_leases(staff)
+        .annotate(pending_renewal_id=Subquery(pending_renewals.values("id")))
+        .select_related("unit__community", "user", "renewal_offer")
+        .get(id=lease_id)
+    )
     moves = list(lease.move_requests.all())
     documents = list(
         get_staff_documents(staff)
         .filter(Q(lease=None) | Q(lease=lease), user_id=lease.user_id)
         .select_related("file")
-        .order_by("-created_at")
+        .order_by("created_at")
     )
+    governing_documents = {
+        document.type: document
+        for document in documents
+        if document.status != DocumentStatus.REJECTED
+    }
     return Tenancy(
         lease=lease,
         offer_window_start_date=get_offer_window_start_date(lease.end_date),
+        pending_renewal_id=lease.pending_renewal_id,
         open_move_request=next((move for move in moves if move.status in OPEN_MOVE_STATUSES), None),
-        documents=documents,
+        documents=list(governing_documents.values()),
         history=_get_history(lease, moves, documents),
     )
 

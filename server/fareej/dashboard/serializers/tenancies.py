@@ -52,6 +52,7 @@ class TenancySerializer(serializers.Serializer[Tenancy]):
         source="lease.renewal_offer.annual_rent", allow_null=True
     )
     offer_window_start_date = serializers.DateField()
+    pending_renewal_id = serializers.UUIDField(allow_null=True)
     open_move_request = MoveRequestSerializer(allow_null=True)
     documents = DocumentSerializer(
         many=True, help_text="Empty once the tenant has no open lease in the caller's communities."

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/navigation/not-found-screen';
+export { HomeScreen as default } from '@/components/home/home-screen';

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/navigation/not-found-screen';
+export { QueueScreen as default } from '@/components/queue/queue-screen';

@@ -1,0 +1,1 @@
+export { TenancyScreen as default } from '@/components/tenancies/tenancy-screen';

@@ -1,0 +1,1 @@
+export { TenancySearchScreen as default } from '@/components/tenancies/tenancy-search-screen';

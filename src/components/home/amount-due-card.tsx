@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import type { Home } from '@/api/generated';
+import { describeDueCharges, omitChargesAwaitingDeposit } from '@/components/home/amount-due';
+import { PayButton } from '@/components/payments/pay-button';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { countDaysUntil } from '@/utils/dates';
+import { formatAmount } from '@/utils/numbers';
+
+export function AmountDueCard({ home }: { home: Home }) {
+  const charges = omitChargesAwaitingDeposit(home.dueCharges);
+  const payableCharges = charges.filter(({ status }) => status === 'due');
+  const processingCharge = charges.find(({ status }) => status === 'processing');
+  const [firstCharge] = payableCharges;
+  const total = payableCharges.reduce((sum, { amount }) => sum + amount, 0);
+
+  return (
+    <>
+      {firstCharge && (
+        <Card gradient="amountDue">
+          <Row justify="space-between" isWrapping>
+            <Column style={styles.amount}>
+              <Text
+                variant="small"
+                color={countDaysUntil(firstCharge.dueDate) < 0 ? 'danger' : 'textSecondary'}
+              >
+                {describeDueCharges(firstCharge, payableCharges.length)}
+              </Text>
+              <Text variant="title">{formatAmount(total)}</Text>
+            </Column>
+            {payableCharges.length === 1 ? (
+              <PayButton charge={firstCharge} label="Pay" />
+            ) : (
+              // Each charge is a payment of its own, so the user chooses one on Payments.
+              <Button label="Pay" onPress={() => router.navigate('/payments')} />
+            )}
+          </Row>
+          {firstCharge.failureMessage !== '' && (
+            <Banner tone="danger" message={firstCharge.failureMessage} />
+          )}
+        </Card>
+      )}
+      {processingCharge && (
+        <Banner
+          message={`We're confirming your payment of ${formatAmount(processingCharge.amount)}.`}
+          action={{ label: 'View', onPress: () => router.push(`/charges/${processingCharge.id}`) }}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ amount: { flexGrow: 1, flexShrink: 1, flexBasis: 170 } });
