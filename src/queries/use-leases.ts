@@ -3,8 +3,9 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { getLease, type LeaseDetail, listLeases, type ListLeasesParams } from '@/api/generated';
 import { usePagedQuery } from '@/queries/paging';
 
+/** The detail shows each instalment's status. A 'leases' hint refetches every query anyway. */
 function buildDetailKey(id: string) {
-  return ['leases', 'detail', id];
+  return ['charges', 'lease-detail', id];
 }
 
 export function useLeases(filters: Omit<ListLeasesParams, 'page'> = {}) {

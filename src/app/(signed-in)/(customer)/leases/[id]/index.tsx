@@ -1,0 +1,1 @@
+export { LeaseScreen as default } from '@/components/leases/lease-screen';

@@ -1,0 +1,1 @@
+export { MoveOutScreen as default } from '@/components/move-out/move-out-screen';

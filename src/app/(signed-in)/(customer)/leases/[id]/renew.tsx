@@ -1,0 +1,1 @@
+export { RenewScreen as default } from '@/components/renewals/renew-screen';

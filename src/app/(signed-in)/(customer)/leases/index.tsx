@@ -1,0 +1,1 @@
+export { LeasesScreen as default } from '@/components/leases/leases-screen';

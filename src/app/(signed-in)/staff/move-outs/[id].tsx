@@ -1,0 +1,1 @@
+export { StaffMoveOutScreen as default } from '@/components/move-out/staff-move-out-screen';

@@ -1,0 +1,1 @@
+export { StaffOfferScreen as default } from '@/components/renewals/staff-offer-screen';

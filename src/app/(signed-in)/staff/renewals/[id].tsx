@@ -1,0 +1,1 @@
+export { StaffRenewalScreen as default } from '@/components/renewals/staff-renewal-screen';

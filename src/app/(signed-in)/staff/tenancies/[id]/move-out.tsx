@@ -1,0 +1,1 @@
+export { RecordMoveOutScreen as default } from '@/components/move-out/record-move-out-screen';

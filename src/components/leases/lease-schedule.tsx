@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import type { ScheduleRow } from '@/api/generated';
+import { getChargePill } from '@/components/payments/charge-pill';
+import { CardList } from '@/components/ui/card';
+import { Pill } from '@/components/ui/pill';
+import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { sizes, spacing } from '@/constants/theme';
+import { formatDate } from '@/utils/dates';
+import { formatAmount } from '@/utils/numbers';
+
+interface LeaseScheduleProps {
+  schedule: ScheduleRow[];
+  /** Opens a row's charge, which only its payer can do. */
+  isPressable?: boolean;
+}
+
+export function LeaseSchedule({ schedule, isPressable = false }: LeaseScheduleProps) {
+  const instalments = schedule.filter(({ kind }) => kind === 'rent');
+  return (
+    <Section title="Instalments">
+      <CardList>
+        {instalments.map((row) => (
+          <InstalmentRow key={row.dueDate} row={row} isPressable={isPressable} />
+        ))}
+      </CardList>
+    </Section>
+  );
+}
+
+function InstalmentRow({ row, isPressable }: { row: ScheduleRow; isPressable: boolean }) {
+  const { dueDate, amount, chargeId, chargeStatus } = row;
+  const pill = chargeStatus && getChargePill({ status: chargeStatus, dueDate });
+  const content = (
+    <>
+      <View style={styles.figures}>
+        <Text variant="small" color="textSecondary">
+          {formatDate(dueDate)}
+        </Text>
+        <Text variant="small" weight="semibold">
+          {formatAmount(amount)}
+        </Text>
+      </View>
+      {pill && (
+        <View style={styles.status}>
+          <Pill {...pill} />
+        </View>
+      )}
+    </>
+  );
+  if (!isPressable || !pill) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      label={`${formatDate(dueDate)}, ${formatAmount(amount)}, ${pill.label}`}
+      style={styles.row}
+      onPress={() => router.push(`/charges/${chargeId}`)}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.sm,
+  },
+  figures: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  status: { minWidth: 100, alignItems: 'flex-end' },
+});
