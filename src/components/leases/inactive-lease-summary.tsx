@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { LeaseDetail } from '@/api/generated';
 import { LeaseStatusCard } from '@/components/leases/lease-status-card';
 import { describeBalance } from '@/components/move-out/settlement-labels';
+import { PayButton } from '@/components/payments/pay-button';
 import { Button } from '@/components/ui/button';
 import { formatDate } from '@/utils/dates';
 
@@ -45,8 +46,8 @@ function ApprovedCard({ detail: { lease, schedule } }: DetailProps) {
           : 'Your lease becomes active when you collect the keys.'
       }
     >
-      {isDepositDue && (
-        <Button label="Pay the deposit" onPress={() => router.push(`/charges/${deposit.chargeId}`)} />
+      {isDepositDue && deposit.chargeId && (
+        <PayButton charge={{ id: deposit.chargeId, amount: deposit.amount }} />
       )}
       <Button
         label="Your move-in"

@@ -13,7 +13,7 @@ import { formatDate } from '@/utils/dates';
 import { formatAmount } from '@/utils/numbers';
 
 interface LeaseScheduleProps {
-  schedule: ScheduleRow[];
+  schedule: readonly ScheduleRow[];
   /** Opens a row's charge, which only its payer can do. */
   isPressable?: boolean;
 }

@@ -1,10 +1,10 @@
 import type { Settlement } from '@/api/generated';
 import { getBalanceLabel, getSettlementPill } from '@/components/move-out/settlement-labels';
+import { AmountText } from '@/components/payments/amount-text';
 import { Card } from '@/components/ui/card';
 import { Pill } from '@/components/ui/pill';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { formatAmount } from '@/utils/numbers';
 
 export function BalanceCard({ settlement, caption }: { settlement: Settlement; caption: string }) {
   const { balance } = settlement;
@@ -17,7 +17,7 @@ export function BalanceCard({ settlement, caption }: { settlement: Settlement; c
         <Pill {...getSettlementPill(settlement)} />
       </Row>
       <Column>
-        <Text variant="display">{formatAmount(Math.abs(balance))}</Text>
+        <AmountText amount={Math.abs(balance)} />
         <Text variant="small" color="slate">
           {caption}
         </Text>

@@ -21,7 +21,11 @@ import { DecisionHistory } from '@/components/ui/decision-history';
 import { PersonCard } from '@/components/ui/person-card';
 import { RoundButton } from '@/components/ui/round-button';
 import { useDisclosure } from '@/hooks/use-disclosure';
-import { useCancelMoveOut, useCompleteMoveOut, useSettlementPreview } from '@/queries/use-move-outs';
+import {
+  useCancelMoveOut,
+  useCompleteMoveOut,
+  useSettlementPreview,
+} from '@/queries/use-move-outs';
 import { countDaysUntil, formatDate } from '@/utils/dates';
 import { showSuccess } from '@/utils/feedback';
 import { formatAmount } from '@/utils/numbers';

@@ -4,7 +4,9 @@ const UAE_IBAN_PATTERN = /^AE\d{21}$/;
 
 /** Returns why `text` is not a UAE IBAN, or null if it is one. */
 export function findIbanProblem(text: string): string | null {
-  const iban = normalizeDigits(text).replace(/[\s.-]/g, '').toUpperCase();
+  const iban = normalizeDigits(text)
+    .replace(/[\s.-]/g, '')
+    .toUpperCase();
   if (!UAE_IBAN_PATTERN.test(iban)) return 'Enter a UAE IBAN: AE followed by 21 digits.';
   return hasValidChecksum(iban) ? null : 'That IBAN looks mistyped. Please check each digit.';
 }

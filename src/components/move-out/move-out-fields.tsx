@@ -16,7 +16,13 @@ export const ibanSchema = string()
     return message ? createError({ message }) : true;
   });
 
-export function IbanField({ control, hint }: { control: Control<NewMoveOutRequest>; hint: string }) {
+export function IbanField({
+  control,
+  hint,
+}: {
+  control: Control<NewMoveOutRequest>;
+  hint: string;
+}) {
   return (
     <TextField
       control={control}

@@ -29,7 +29,12 @@ export function MoveOutForm({ query, detail, onSubmit }: MoveOutFormProps) {
   const submission = useFormSubmit(form, onSubmit);
 
   return (
-    <FormScreen title="Plan a move-out" query={query} submission={submission} submitLabel="Give notice">
+    <FormScreen
+      title="Plan a move-out"
+      query={query}
+      submission={submission}
+      submitLabel="Give notice"
+    >
       {moveOut?.status === 'rejected' && (
         <Banner tone="warning" title="About your last notice:" message={moveOut.rejectReason} />
       )}
@@ -43,7 +48,10 @@ export function MoveOutForm({ query, detail, onSubmit }: MoveOutFormProps) {
         maximumDate={lease.endDate}
         initialValue={earliestMoveOutDate}
       />
-      <IbanField control={form.control} hint="A UAE account, for your deposit and any unused rent." />
+      <IbanField
+        control={form.control}
+        hint="A UAE account, for your deposit and any unused rent."
+      />
       <Section title="What happens next">
         <MoveOutSteps />
       </Section>

@@ -34,7 +34,12 @@ export function MoveOutScreen() {
     if (moveOut?.settlement) {
       const { settlement, maskedIban } = moveOut;
       return (
-        <SettlementScreen query={query} lease={lease} settlement={settlement} maskedIban={maskedIban} />
+        <SettlementScreen
+          query={query}
+          lease={lease}
+          settlement={settlement}
+          maskedIban={maskedIban}
+        />
       );
     }
     if (moveOut && isMoveOutOpen(moveOut)) {

@@ -10,7 +10,9 @@ export function getBalanceLabel(balance: number): string {
 
 export function getSettlementPill({ balance, refundSentAt, fee }: Settlement): PillContent {
   if (balance > 0) {
-    return refundSentAt ? { label: 'Sent', tone: 'success' } : { label: 'To be sent', tone: 'info' };
+    return refundSentAt
+      ? { label: 'Sent', tone: 'success' }
+      : { label: 'To be sent', tone: 'info' };
   }
   if (fee?.status === 'due') return { label: 'Due', tone: 'warning' };
   if (fee?.status === 'processing') return { label: 'Confirming', tone: 'info' };

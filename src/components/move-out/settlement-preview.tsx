@@ -5,7 +5,13 @@ import { Banner } from '@/components/ui/banner';
 import { Section } from '@/components/ui/section';
 import { SkeletonRows } from '@/components/ui/skeleton';
 
-export function SettlementPreview({ title, query }: { title: string; query: ScreenQuery<Settlement> }) {
+export function SettlementPreview({
+  title,
+  query,
+}: {
+  title: string;
+  query: ScreenQuery<Settlement>;
+}) {
   return (
     <Section title={title}>
       <PreviewContent query={query} />

@@ -1,5 +1,3 @@
-import { router } from 'expo-router';
-
 import type { Lease, Settlement } from '@/api/generated';
 import { Screen } from '@/components/layout/screen';
 import type { ScreenQuery } from '@/components/layout/screen-query';
@@ -9,6 +7,7 @@ import { BalanceCard } from '@/components/move-out/balance-card';
 import { buildEnquiryAction } from '@/components/move-out/enquiry-action';
 import { describeBalance } from '@/components/move-out/settlement-labels';
 import { SettlementStatement } from '@/components/move-out/settlement-statement';
+import { PayButton } from '@/components/payments/pay-button';
 import { Button } from '@/components/ui/button';
 import { CardList } from '@/components/ui/card';
 import { DetailRow } from '@/components/ui/detail-row';
@@ -24,9 +23,7 @@ interface SettlementScreenProps {
 
 export function SettlementScreen({ query, lease, settlement, maskedIban }: SettlementScreenProps) {
   const { fee, balance, vacatingDate } = settlement;
-  const footer = fee?.status === 'due' && (
-    <Button label="Pay the balance" onPress={() => router.push(`/charges/${fee.id}`)} />
-  );
+  const footer = fee?.status === 'due' && <PayButton charge={{ id: fee.id, amount: -balance }} />;
 
   return (
     <Screen title="Your settlement" query={query} footer={footer}>

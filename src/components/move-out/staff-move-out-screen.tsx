@@ -32,7 +32,11 @@ export function StaffMoveOutScreen() {
     }
     const isUndecided = moveOut.status === 'submitted';
     return (
-      <Screen title={TITLE} query={query} footer={isUndecided && <DecisionButtons review={review} />}>
+      <Screen
+        title={TITLE}
+        query={query}
+        footer={isUndecided && <DecisionButtons review={review} />}
+      >
         <ScrollContent query={query}>
           <PersonCard person={tenancy.resident} />
           <MoveOutSummaryCard lease={tenancy.lease} moveOut={moveOut} />
@@ -85,7 +89,11 @@ function DecisionButtons({ review }: { review: MoveOutReview }) {
     <Row>
       <WriteButton label="Reject" variant="secondary" isFlexible onPress={rejectSheet.open} />
       <WriteButton label="Schedule" isFlexible onPress={scheduleSheet.open} />
-      <VacatingDateSheet {...scheduleSheet.sheetProps} title="Schedule the move-out" review={review} />
+      <VacatingDateSheet
+        {...scheduleSheet.sheetProps}
+        title="Schedule the move-out"
+        review={review}
+      />
       <ReasonSheet
         {...rejectSheet.sheetProps}
         title="Reject this move-out?"

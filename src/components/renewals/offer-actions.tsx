@@ -34,7 +34,12 @@ export function OfferActions({ detail: { lease, offer } }: { detail: LeaseDetail
         <Row>
           <Button label="Renew" variant="dark" isFlexible onPress={openRenew} />
           {offer && (
-            <WriteButton label="Decline" variant="secondary" isFlexible onPress={declineSheet.open} />
+            <WriteButton
+              label="Decline"
+              variant="secondary"
+              isFlexible
+              onPress={declineSheet.open}
+            />
           )}
         </Row>
       )}

@@ -41,7 +41,12 @@ export function PendingRenewalCard({ detail }: { detail: LeaseDetail }) {
           onPress={() => router.push(`/leases/${renewal.id}`)}
         />
         {!renewal.approvedAt && (
-          <WriteButton label="Withdraw" variant="secondary" isFlexible onPress={withdrawSheet.open} />
+          <WriteButton
+            label="Withdraw"
+            variant="secondary"
+            isFlexible
+            onPress={withdrawSheet.open}
+          />
         )}
       </Row>
       <ConfirmSheet

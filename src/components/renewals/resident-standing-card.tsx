@@ -14,7 +14,10 @@ export function ResidentStandingCard({ standing }: { standing: ResidentStanding 
         <Banner tone="warning" message={`${formatAmount(overdueAmount)} is overdue.`} />
       )}
       {expiredDocumentTypes.length > 0 && (
-        <Banner tone="warning" message={`Their ${describeExpiredDocuments(expiredDocumentTypes)}.`} />
+        <Banner
+          tone="warning"
+          message={`Their ${describeExpiredDocuments(expiredDocumentTypes)}.`}
+        />
       )}
     </>
   );
