@@ -1,0 +1,58 @@
+import { buildCharge, buildDues, buildPaidCharge } from './builders';
+import { api, buildPage } from '../support/api';
+import { advanceTime, pressControl, renderApp, screen } from '../support/render-app';
+
+beforeEach(() => {
+  api.onGet('/charges/dues').reply(200, buildDues([buildCharge()]));
+  api.onGet('/charges/history').reply(200, buildPage([]));
+});
+
+test('Pay offers the deposit before rent that is due earlier', async () => {
+  const deposit = buildCharge({ id: 'deposit', amount: 600_000, dueDate: '2027-01-18' });
+  const rent = buildCharge({ isAwaitingDeposit: true });
+  api.onGet('/charges/dues').reply(200, buildDues([rent, deposit]));
+
+  await renderApp('/payments');
+
+  expect(await screen.findByRole('button', { name: 'Pay AED 6,000.00' })).toBeOnTheScreen();
+});
+
+test('an overdue charge says how late it is', async () => {
+  api.onGet('/charges/dues').reply(200, buildDues([buildCharge({ dueDate: '2027-01-08' })]));
+
+  await renderApp('/payments');
+
+  expect(await screen.findByText('3 days overdue')).toBeOnTheScreen();
+});
+
+test('a former resident with nothing to pay sees their receipts', async () => {
+  api.onGet('/charges/dues').reply(200, buildDues([]));
+  api.onGet('/charges/history').reply(200, buildPage([buildPaidCharge()]));
+
+  await renderApp('/payments');
+
+  expect(await screen.findByText('Paid 10 Jan 2027')).toBeOnTheScreen();
+});
+
+test('History loads earlier payments on request', async () => {
+  const earlierCharge = buildPaidCharge({ id: 'earlier', paidAt: '2026-10-09T08:00:00Z' });
+  api.onGet('/charges/history').reply(200, buildPage([buildPaidCharge()], 2));
+  await renderApp('/payments');
+  await pressControl('History', 'tab');
+  api.onGet('/charges/history').reply(200, buildPage([earlierCharge]));
+
+  await pressControl('Show earlier payments');
+
+  expect(await screen.findByRole('heading', { name: '2026' })).toBeOnTheScreen();
+});
+
+test('a failure to load History leaves Pay available', async () => {
+  api.onGet('/charges/history').reply(500);
+  await renderApp('/payments');
+  await advanceTime(2_000);
+
+  await pressControl('History', 'tab');
+
+  expect(await screen.findByText("We couldn't load your history")).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Pay AED 30,000.00' })).toBeEnabled();
+});
