@@ -1,4 +1,4 @@
-import { buildCharge, buildDues, buildPaidCharge } from './builders';
+import { buildCharge, buildDues, buildPaidCharge, SESSION } from './builders';
 import { api, buildPage } from '../support/api';
 import { advanceTime, pressControl, renderApp, screen } from '../support/render-app';
 
@@ -55,4 +55,18 @@ test('a failure to load History leaves Pay available', async () => {
 
   expect(await screen.findByText("We couldn't load your history")).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Pay AED 30,000.00' })).toBeEnabled();
+});
+
+test('Done returns to Payments after paying from the charge screen', async () => {
+  const fee = buildCharge({ id: 'fee', kind: 'fee', title: 'Replacement key', amount: 8_000 });
+  api.onGet('/charges/dues').reply(200, buildDues([buildCharge(), fee]));
+  api.onGet('/charges/fee').reply(200, fee);
+  api.onPost('/charges/fee/pay').reply(200, SESSION);
+  await renderApp('/payments');
+  await pressControl(/^Replacement key/);
+  await pressControl('Pay AED 80.00');
+
+  await pressControl('Done');
+
+  expect(screen.getByRole('heading', { name: 'Payments' })).toBeOnTheScreen();
 });

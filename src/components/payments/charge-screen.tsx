@@ -15,12 +15,15 @@ import {
 } from '@/components/payments/charge-stage';
 import { ChargeSummary } from '@/components/payments/charge-summary';
 import { PayButton } from '@/components/payments/pay-button';
-import { RefundBanner } from '@/components/payments/refund-banner';
+import { RefundBanners } from '@/components/payments/refund-banners';
 import { ShareReceiptButton } from '@/components/payments/share-receipt-button';
 import { Button } from '@/components/ui/button';
-import { CardList } from '@/components/ui/card';
+import { Card, CardList } from '@/components/ui/card';
 import { DetailRow } from '@/components/ui/detail-row';
 import { RoundButton } from '@/components/ui/round-button';
+import { SkeletonBlock, SkeletonLines } from '@/components/ui/skeleton';
+import { Column } from '@/components/ui/stack';
+import { radius } from '@/constants/theme';
 import { useRouteId } from '@/hooks/use-route-id';
 import { useCurrentUser } from '@/providers/user-context';
 import { useCharge } from '@/queries/use-charges';
@@ -43,7 +46,7 @@ export function ChargeScreen() {
   }, [id, isNewlyPaid]);
 
   return (
-    <QueryScreen title="Payment" query={query} subject="this payment">
+    <QueryScreen title="Payment" query={query} subject="this payment" skeleton={<ChargeSkeleton />}>
       {(charge) => {
         const stage = getChargeStage(charge, submission);
         return (
@@ -55,9 +58,7 @@ export function ChargeScreen() {
           >
             <ScrollContent query={query}>
               <ChargeSummary charge={charge} stage={stage} />
-              {charge.refunds.map((refund) => (
-                <RefundBanner key={refund.id} refund={refund} />
-              ))}
+              <RefundBanners refunds={charge.refunds} />
               <CardList>
                 {buildChargeDetails(charge, fullName).map((detail) => (
                   <DetailRow key={detail.label} {...detail} />
@@ -86,6 +87,23 @@ function ChargeActions({ charge, stage }: { charge: OwnCharge; stage: ChargeStag
         onPress={goBack}
       />
       {charge.receiptNumber !== null && <ShareReceiptButton charge={charge} />}
+    </>
+  );
+}
+
+function ChargeSkeleton() {
+  return (
+    <>
+      <Column align="center" gap="md">
+        <SkeletonBlock width={140} height={150} borderRadius={radius.panel} />
+        <SkeletonBlock width="40%" />
+        <SkeletonBlock width="60%" height={32} />
+      </Column>
+      <Card>
+        <SkeletonLines />
+        <SkeletonLines />
+        <SkeletonLines />
+      </Card>
     </>
   );
 }

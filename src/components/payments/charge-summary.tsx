@@ -4,7 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
 import CreditCard from 'lucide-react-native/icons/credit-card';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import type { OwnCharge } from '@/api/generated';
 import { AmountText } from '@/components/payments/amount-text';
@@ -14,7 +14,7 @@ import type { ChargeStage } from '@/components/payments/charge-stage';
 import { Illustration, type IllustrationTone } from '@/components/ui/illustration';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { colors } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
 
 interface Summary {
   icon: LucideIcon;
@@ -27,7 +27,7 @@ interface Summary {
 export function ChargeSummary({ charge, stage }: { charge: OwnCharge; stage: ChargeStage }) {
   const { icon, tone, headline, message } = buildSummaries(charge)[stage];
   return (
-    <Column gap="lg">
+    <Column gap="lg" style={styles.summary}>
       <Illustration icon={icon} tone={tone} />
       <Column aria-live="polite" gap="xs">
         <Row justify="center">
@@ -83,3 +83,5 @@ function buildSummaries(charge: OwnCharge): Record<ChargeStage, Summary> {
     void: { icon: Ban, tone: 'info', headline: 'Charge cancelled', message: charge.voidReason },
   };
 }
+
+const styles = StyleSheet.create({ summary: { paddingVertical: spacing.sm } });

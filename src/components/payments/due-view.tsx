@@ -2,7 +2,7 @@ import type { Dues, RentSchedule } from '@/api/generated';
 import { isOverdue } from '@/components/payments/charge-pill';
 import { ChargeSection, hasSeveralUnits } from '@/components/payments/charge-section';
 import { InstalmentChart } from '@/components/payments/instalment-chart';
-import { RefundBanner } from '@/components/payments/refund-banner';
+import { RefundBanners } from '@/components/payments/refund-banners';
 import { formatDate } from '@/utils/dates';
 
 /** Lists every unpaid charge but `nextChargeId`, which has its own card above. */
@@ -12,9 +12,7 @@ export function DueView({ dues, nextChargeId }: { dues: Dues; nextChargeId: stri
   const showsUnitName = hasSeveralUnits(dues.charges);
   return (
     <>
-      {dues.refunds.map((refund) => (
-        <RefundBanner key={refund.id} refund={refund} />
-      ))}
+      <RefundBanners refunds={dues.refunds} />
       {dues.schedules.map((schedule) => (
         <InstalmentChart
           key={schedule.leaseId}

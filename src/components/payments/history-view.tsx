@@ -23,7 +23,7 @@ export function HistoryView({ query }: { query: PagedQuery<OwnCharge> }) {
       <StateView
         icon={ReceiptText}
         title="No payments yet"
-        message="Each payment appears here with its receipt."
+        message="Once you pay, your receipts appear here, ready to share."
       />
     );
   }

@@ -5,11 +5,13 @@ import type { Dues, OwnCharge } from '@/api/generated';
 import { buildNoLeaseState } from '@/components/layout/no-lease-state';
 import { QueryState } from '@/components/layout/query-state';
 import { Screen } from '@/components/layout/screen';
+import type { ScreenQuery } from '@/components/layout/screen-query';
 import { ScrollContent } from '@/components/layout/scroll-content';
 import { hasSeveralUnits } from '@/components/payments/charge-section';
 import { DueView } from '@/components/payments/due-view';
 import { HistoryView } from '@/components/payments/history-view';
 import { NextChargeCard } from '@/components/payments/next-charge-card';
+import { RefundBanners } from '@/components/payments/refund-banners';
 import { CardList } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { SegmentedControl } from '@/components/ui/segmented-control';
@@ -23,22 +25,23 @@ const VIEW_OPTIONS = [
   { value: 'due', label: 'Due' },
   { value: 'history', label: 'History' },
 ] as const;
+const NO_LEASE_MESSAGE =
+  'Your deposit, rent and receipts appear here once an application is approved.';
 
 export function PaymentsScreen() {
   const duesQuery = useDues();
   // Loaded with the tab, so that History can be read offline before it has been opened.
   const historyQuery = usePaidCharges();
-  const [view, setView] = useState<PaymentsView>('due');
-  const viewQuery = view === 'due' ? duesQuery : historyQuery;
-
   return (
-    <Screen title="Payments" query={viewQuery}>
+    <Screen title="Payments" query={duesQuery}>
       <QueryState query={duesQuery} subject="your payments">
-        {(dues) => (
-          <ScrollContent query={viewQuery}>
-            <Ledger dues={dues} historyQuery={historyQuery} view={view} onViewChange={setView} />
-          </ScrollContent>
-        )}
+        {(dues) =>
+          dues.charges.length > 0 || dues.schedules.length > 0 ? (
+            <OpenLedger dues={dues} duesQuery={duesQuery} historyQuery={historyQuery} />
+          ) : (
+            <SettledLedger dues={dues} duesQuery={duesQuery} historyQuery={historyQuery} />
+          )
+        }
       </QueryState>
     </Screen>
   );
@@ -46,30 +49,15 @@ export function PaymentsScreen() {
 
 interface LedgerProps {
   dues: Dues;
+  duesQuery: ScreenQuery;
   historyQuery: PagedQuery<OwnCharge>;
-  view: PaymentsView;
-  onViewChange: (view: PaymentsView) => void;
 }
 
-function Ledger({ dues, historyQuery, view, onViewChange }: LedgerProps) {
-  if (isEmpty(dues)) {
-    return historyQuery.data?.count === 0 ? (
-      <StateView
-        {...buildNoLeaseState(
-          'Your deposit, rent and receipts appear here once an application is approved.',
-        )}
-      />
-    ) : (
-      <>
-        {historyQuery.data && <NothingDueCard />}
-        <HistoryView query={historyQuery} />
-      </>
-    );
-  }
-
+function OpenLedger({ dues, duesQuery, historyQuery }: LedgerProps) {
+  const [view, setView] = useState<PaymentsView>('due');
   const nextCharge = dues.charges.find((charge) => !charge.isAwaitingDeposit);
   return (
-    <>
+    <ScrollContent query={view === 'due' ? duesQuery : historyQuery}>
       {nextCharge ? (
         <NextChargeCard
           key={nextCharge.id}
@@ -79,13 +67,31 @@ function Ledger({ dues, historyQuery, view, onViewChange }: LedgerProps) {
       ) : (
         <NothingDueCard />
       )}
-      <SegmentedControl options={VIEW_OPTIONS} value={view} onChange={onViewChange} />
+      <SegmentedControl options={VIEW_OPTIONS} value={view} onChange={setView} />
       {view === 'due' ? (
         <DueView dues={dues} nextChargeId={nextCharge?.id} />
       ) : (
         <HistoryView query={historyQuery} />
       )}
-    </>
+    </ScrollContent>
+  );
+}
+
+/** For a user with nothing to pay and no current lease. */
+function SettledLedger({ dues, duesQuery, historyQuery }: LedgerProps) {
+  if (dues.refunds.length === 0 && historyQuery.data?.count === 0) {
+    return (
+      <ScrollContent query={duesQuery}>
+        <StateView {...buildNoLeaseState(NO_LEASE_MESSAGE)} />
+      </ScrollContent>
+    );
+  }
+  return (
+    <ScrollContent query={duesQuery}>
+      {historyQuery.data && <NothingDueCard />}
+      <RefundBanners refunds={dues.refunds} />
+      <HistoryView query={historyQuery} />
+    </ScrollContent>
   );
 }
 
@@ -100,8 +106,4 @@ function NothingDueCard() {
       />
     </CardList>
   );
-}
-
-function isEmpty({ charges, schedules, refunds }: Dues): boolean {
-  return charges.length + schedules.length + refunds.length === 0;
 }

@@ -5,7 +5,11 @@ import { Banner } from '@/components/ui/banner';
 import { formatDate } from '@/utils/dates';
 import { formatAmount } from '@/utils/numbers';
 
-export function RefundBanner({ refund: { amount, reason, sentAt } }: { refund: Refund }) {
+export function RefundBanners({ refunds }: { refunds: readonly Refund[] }) {
+  return refunds.map((refund) => <RefundBanner key={refund.id} refund={refund} />);
+}
+
+function RefundBanner({ refund: { amount, reason, sentAt } }: { refund: Refund }) {
   const title = sentAt
     ? `We refunded ${formatAmount(amount)} on ${formatDate(sentAt)}.`
     : `We'll refund ${formatAmount(amount)}.`;
