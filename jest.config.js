@@ -14,6 +14,7 @@ function createProject(platform) {
     displayName: platform,
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
+    testPathIgnorePatterns: [platform === 'ios' ? '.android.test' : '.ios.test'],
     resolver: 'react-native-worklets/jest/resolver',
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],

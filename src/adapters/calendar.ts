@@ -1,4 +1,5 @@
-import { createEventInCalendarAsync } from 'expo-calendar/legacy';
+import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
+import { Platform } from 'react-native';
 
 import { TIME_ZONE } from '@/utils/dates';
 
@@ -17,6 +18,10 @@ export interface Calendar {
 
 export const calendar: Calendar = {
   async addEvent(event) {
+    // Only iOS 16 needs a permission for the dialog, which rejects if it was denied.
+    if (Platform.OS === 'ios' && parseInt(Platform.Version, 10) < 17) {
+      await requestCalendarPermissionsAsync();
+    }
     await createEventInCalendarAsync({ ...event, timeZone: TIME_ZONE });
   },
 };

@@ -1,5 +1,5 @@
-import NativePicker from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -45,21 +45,28 @@ function IosPicker({ title, value, onPick, onDismiss, ...options }: DateTimePick
   );
 }
 
+/** Opens the dialog once: the library's component reopens it, and resets it, on each render. */
+function AndroidPicker(props: DateTimePickerProps) {
+  const openOnce = useEffectEvent(() => openAndroidDialog(props));
+  useEffect(() => openOnce(), []);
+  return null;
+}
+
 /** Android has no combined dialog, so "datetime" asks for the date and then the time. */
-function AndroidPicker({ title, mode, value, onPick, ...options }: DateTimePickerProps) {
-  const [pickedDate, setPickedDate] = useState<Date | null>(null);
-  const step = mode === 'time' || pickedDate ? 'time' : 'date';
-  const isLastStep = mode !== 'datetime' || step === 'time';
-  return (
-    <NativePicker
-      key={step}
-      {...options}
-      mode={step}
-      value={pickedDate ?? value}
-      timeZoneName={TIME_ZONE}
-      onValueChange={(_, date) => (isLastStep ? onPick(date) : setPickedDate(date))}
-    />
-  );
+function openAndroidDialog(props: DateTimePickerProps) {
+  const { mode, value, minimumDate, maximumDate, onPick, onDismiss } = props;
+  DateTimePickerAndroid.open({
+    mode: mode === 'time' ? 'time' : 'date',
+    value,
+    minimumDate,
+    maximumDate,
+    timeZoneName: TIME_ZONE,
+    onDismiss,
+    onValueChange: (_, date) =>
+      mode === 'datetime'
+        ? openAndroidDialog({ ...props, mode: 'time', value: date })
+        : onPick(date),
+  });
 }
 
 const styles = StyleSheet.create({ picker: { alignSelf: 'center' } });

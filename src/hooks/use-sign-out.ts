@@ -10,10 +10,9 @@ export function useSignOut() {
   const { fileStore } = useAdapters();
   return async () => {
     const refresh = useSessionStore.getState().session?.refresh;
-    if (!refresh) return;
     const pushToken = usePushStore.getState().token ?? undefined;
     // Signing out works offline: the phone discards both tokens whether or not this arrives.
-    signOut({ refresh, pushToken }).catch(() => undefined);
+    if (refresh) signOut({ refresh, pushToken }).catch(() => undefined);
     clearSession();
     await Promise.all([AsyncStorage.clear(), fileStore.deleteKeptFiles()]);
   };
