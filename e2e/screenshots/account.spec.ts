@@ -1,5 +1,5 @@
-import { expectText, fillField, pressButton, selectOption } from '../support/actions';
-import { captureDataStates, captureScreen } from '../support/capture';
+import { expectText, fillField, pressButton, selectOption, setOffline } from '../support/actions';
+import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
 import { createNeighbourhood } from '../support/server';
 
@@ -47,16 +47,36 @@ test('settings @main', async ({ openApp }) => {
   await captureScreen(page, 'settings');
   await pressButton(page, 'Sign out');
   await captureScreen(page, 'settings-sign-out');
-  await captureScreen(await openApp('noura', { path: '/settings' }), 'settings-staff');
 });
 
-test('account deletion', async ({ openApp }) => {
-  const path = '/delete-account';
-  await captureScreen(await openApp('layla', { path }), 'delete-account-blocked');
+test('staff settings', async ({ openApp }) => {
+  const page = await openApp('noura', { path: '/staff/queue' });
+  await pressButton(page, 'Profile and settings');
+  await captureScreen(page, 'settings-staff');
+});
+
+test('blocked account deletion', async ({ openApp }) => {
+  const page = await openApp('layla', { path: '/more' });
+  await pressButton(page, 'Settings');
+  await page.route('**/deletion-check', (route) => route.abort());
+  await pressButton(page, 'Delete account');
+  await expectText(page, "We couldn't load");
+  await captureScreen(page, 'delete-account-error');
+  await page.unrouteAll();
+  await pressButton(page, 'Try again');
+  await expectText(page, 'Not just yet');
+  await captureScreen(page, 'delete-account-blocked');
+});
+
+test('account deletion @main', async ({ openApp }) => {
   const { prospect } = await createNeighbourhood();
-  const page = await openApp(prospect, { path });
+  const page = await openApp(prospect, { path: '/more' });
+  await pressButton(page, 'Settings');
+  await pressButton(page, 'Delete account');
   await captureScreen(page, 'delete-account');
   await pressButton(page, 'Delete my account');
   await captureScreen(page, 'delete-account-confirm');
-  await captureDataStates(openApp, { name: 'delete-account', subject: prospect, path });
+  await setOffline(page);
+  await pressButton(page, 'Keep my account');
+  await captureScreen(page, 'delete-account-offline');
 });

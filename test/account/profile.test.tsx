@@ -27,7 +27,7 @@ test('a failed list of countries offers a retry', async () => {
   await advanceTime(2_000);
   api.onGet('/countries').reply(200, [{ code: 'JO', name: 'Jordan' }]);
 
-  await pressControl('Retry');
+  await pressControl('Try again');
 
   expect(await screen.findByRole('button', { name: /^Nationality, / })).toBeOnTheScreen();
 });

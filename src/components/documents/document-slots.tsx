@@ -1,6 +1,6 @@
-import type { DocumentType } from '@/api/generated';
+import type { DocumentSlot as Slot, DocumentType } from '@/api/generated';
 import { DocumentSlot } from '@/components/documents/document-slot';
-import { Banner } from '@/components/ui/banner';
+import { InlineQueryState } from '@/components/layout/inline-query-state';
 import { CardList } from '@/components/ui/card';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import { useDocumentSlots } from '@/queries/use-documents';
@@ -15,31 +15,26 @@ interface DocumentSlotsProps {
 export function DocumentSlots({ types, leaseId }: DocumentSlotsProps) {
   const query = useDocumentSlots();
 
-  if (query.data) {
-    const slots = query.data.filter(
-      (slot) =>
-        types.includes(slot.type) && (!leaseId || !slot.leaseId || slot.leaseId === leaseId),
-    );
-    if (slots.length === 0) return null;
-    return (
-      <CardList>
-        {slots.map((slot) => (
-          <DocumentSlot key={slot.leaseId ?? slot.type} slot={slot} />
-        ))}
-      </CardList>
-    );
+  function isShown(slot: Slot) {
+    const isOtherLease = leaseId && slot.leaseId && slot.leaseId !== leaseId;
+    return types.includes(slot.type) && !isOtherLease;
   }
-  if (query.isPaused) {
-    return <Banner tone="warning" message="We'll load your documents when you're back online." />;
-  }
-  if (query.isError && !query.isFetching) {
-    return (
-      <Banner
-        tone="danger"
-        message="We couldn't load your documents."
-        action={{ label: 'Retry', onPress: query.refetch }}
-      />
-    );
-  }
-  return <SkeletonRows count={types.length} />;
+
+  return (
+    <InlineQueryState
+      query={query}
+      subject="your documents"
+      skeleton={<SkeletonRows count={types.length} />}
+    >
+      {(slots) =>
+        slots.some(isShown) && (
+          <CardList>
+            {slots.filter(isShown).map((slot) => (
+              <DocumentSlot key={slot.leaseId ?? slot.type} slot={slot} />
+            ))}
+          </CardList>
+        )
+      }
+    </InlineQueryState>
+  );
 }

@@ -28,7 +28,7 @@ export function DocumentsScreen() {
             <Banner
               tone="neutral"
               icon={ShieldCheck}
-              message="Your community team can see these only while you have a lease or an application with them."
+              message="Your community team sees these only while you have a lease or application."
             />
           </ScrollContent>
         )}

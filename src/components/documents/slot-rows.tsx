@@ -65,7 +65,7 @@ export function UploadProgressRow({ label, progress }: { label: string; progress
       <IconTile icon={FileUp} />
       <Column gap="sm" isFlexible>
         <Text weight="semibold">{label}</Text>
-        <ProgressBar label={`Uploading ${label}`} progress={progress} />
+        <ProgressBar label={`Sending ${label}`} progress={progress} />
       </Column>
       <Text variant="small" color="textSecondary">
         {Math.round(progress * 100)}%

@@ -65,7 +65,7 @@ export function FeedbackScreen() {
       <Banner
         tone="neutral"
         icon={MessageCircle}
-        message="Need a reply from your community team?"
+        message="Need a reply from the team?"
         action={{ label: 'Ask them', onPress: () => router.push('/enquiries/new') }}
       />
     </FormScreen>

@@ -1,36 +1,37 @@
 import type { Control } from 'react-hook-form';
 
 import { SelectField } from '@/components/form/choice-fields';
-import { Field } from '@/components/form/field';
+import { InlineQueryState } from '@/components/layout/inline-query-state';
 import type { ProfileValues } from '@/components/profile/profile-values';
-import { Banner } from '@/components/ui/banner';
 import { SkeletonBlock } from '@/components/ui/skeleton';
+import { Column } from '@/components/ui/stack';
 import { sizes } from '@/constants/theme';
 import { useCountries } from '@/queries/use-countries';
 
-const LABEL = 'Nationality';
-
 export function NationalityField({ control }: { control: Control<ProfileValues> }) {
-  const { data: countries, isFetching, refetch } = useCountries();
-
-  if (!countries) {
-    return (
-      <Field label={LABEL}>
-        {isFetching ? (
+  const query = useCountries();
+  return (
+    <InlineQueryState
+      query={query}
+      subject="the list of nationalities"
+      skeleton={
+        <Column gap="md">
+          <SkeletonBlock width="25%" />
           <SkeletonBlock height={sizes.control} />
-        ) : (
-          <Banner
-            tone="warning"
-            message="We couldn't load the list of countries."
-            action={{ label: 'Retry', onPress: refetch }}
-          />
-        )}
-      </Field>
-    );
-  }
-  const options = [
-    { value: '', label: 'Not specified' },
-    ...countries.map(({ code, name }) => ({ value: code, label: name })),
-  ];
-  return <SelectField control={control} name="nationality" label={LABEL} options={options} />;
+        </Column>
+      }
+    >
+      {(countries) => (
+        <SelectField
+          control={control}
+          name="nationality"
+          label="Nationality"
+          options={[
+            { value: '', label: 'Not specified' },
+            ...countries.map(({ code, name }) => ({ value: code, label: name })),
+          ]}
+        />
+      )}
+    </InlineQueryState>
+  );
 }
