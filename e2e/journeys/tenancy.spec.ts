@@ -37,8 +37,9 @@ test('a vacating date 10 days ahead is refused @tenancy @check-09', async ({ ope
 test('an offer is sent, accepted and approved @tenancy', async ({ openApp }) => {
   const { resident, staff, leaseId } = await createTenancy({ daysLeft: 89 });
   const residentPage = await openApp(resident, { path: `/leases/${leaseId}` });
-  const staffPage = await openApp(staff, { path: `/staff/renewal-offers/${leaseId}` });
+  const staffPage = await openApp(staff, { path: '/staff/queue' });
 
+  await pressButton(staffPage, /^Send a renewal offer/);
   await fillField(staffPage, "Next year's rent (AED)", '124,000');
   await pressButton(staffPage, 'Send offer');
   await expectText(residentPage, '3.3% more than this year');
@@ -49,8 +50,7 @@ test('an offer is sent, accepted and approved @tenancy', async ({ openApp }) => 
   await pressButton(residentPage, 'Done');
   await expectText(residentPage, 'Under review');
 
-  await staffPage.goto(`/staff/renewal-offers/${leaseId}`);
-  await pressButton(staffPage, 'View the renewal');
+  await pressButton(staffPage, /^Renewal from/);
   await pressButton(staffPage, 'Approve');
   await pressButton(getSheet(staffPage), 'Approve renewal');
   await expectText(residentPage, 'Approved');
@@ -83,8 +83,8 @@ test('a move-out goes from notice to settlement @tenancy', async ({ openApp }) =
   await pressButton(residentPage, 'Done');
   await pressButton(residentPage, 'View your move-out');
 
-  const staffPage = await openApp(staff, { path: `/staff/tenancies/${leaseId}/move-out` });
-  await pressButton(staffPage, 'View the move-out');
+  const staffPage = await openApp(staff, { path: '/staff/queue' });
+  await pressButton(staffPage, /^Move-out on/);
   await pressButton(staffPage, 'Schedule');
   await pressButton(getSheet(staffPage), 'Confirm date');
   await expectText(residentPage, 'Date confirmed');

@@ -83,7 +83,7 @@ function MoveOutCard({ detail: { lease, moveOut } }: DetailProps) {
       message={
         moveOut.status === 'scheduled'
           ? 'Your date is booked. We settle your account once the keys are back.'
-          : "We have your notice and we'll confirm the date soon."
+          : "We'll confirm your date soon."
       }
     >
       <Button

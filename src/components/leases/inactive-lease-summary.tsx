@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 
 import type { LeaseDetail } from '@/api/generated';
+import { WithdrawApplicationSheet } from '@/components/applications/application-sheets';
 import { LeaseStatusCard } from '@/components/leases/lease-status-card';
 import { describeBalance } from '@/components/move-out/settlement-labels';
 import { PayButton } from '@/components/payments/pay-button';
-import { Button } from '@/components/ui/button';
+import { Button, WriteButton } from '@/components/ui/button';
+import { useDisclosure } from '@/hooks/use-disclosure';
 import { formatDate } from '@/utils/dates';
 
 interface DetailProps {
@@ -15,13 +17,7 @@ interface DetailProps {
 export function InactiveLeaseSummary({ detail }: DetailProps) {
   switch (detail.lease.status) {
     case 'applied':
-      return (
-        <LeaseStatusCard
-          lease={detail.lease}
-          title="We're reviewing your application"
-          message="This home is reserved for you. There's nothing to pay until we approve it."
-        />
-      );
+      return <AppliedCard detail={detail} />;
     case 'approved':
       return <ApprovedCard detail={detail} />;
     case 'renewal_pending':
@@ -31,6 +27,20 @@ export function InactiveLeaseSummary({ detail }: DetailProps) {
     default:
       return <ClosedCard detail={detail} />;
   }
+}
+
+function AppliedCard({ detail: { lease } }: DetailProps) {
+  const withdrawSheet = useDisclosure();
+  return (
+    <LeaseStatusCard
+      lease={lease}
+      title="We're reviewing your application"
+      message="This home is reserved for you. There's nothing to pay until we approve it."
+    >
+      <WriteButton label="Withdraw" variant="secondary" onPress={withdrawSheet.open} />
+      <WithdrawApplicationSheet {...withdrawSheet.sheetProps} lease={lease} />
+    </LeaseStatusCard>
+  );
 }
 
 function ApprovedCard({ detail: { lease, schedule } }: DetailProps) {

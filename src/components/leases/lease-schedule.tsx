@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import type { ScheduleRow } from '@/api/generated';
-import { getChargePill } from '@/components/payments/charge-pill';
+import type { ChargeStatus, ScheduleRow } from '@/api/generated';
+import { getChargePill, isOverdue } from '@/components/payments/charge-pill';
 import { CardList } from '@/components/ui/card';
-import { Pill } from '@/components/ui/pill';
+import { Pill, type PillContent } from '@/components/ui/pill';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { sizes, spacing } from '@/constants/theme';
-import { formatDate } from '@/utils/dates';
+import { countDaysUntil, formatDate } from '@/utils/dates';
 import { formatAmount } from '@/utils/numbers';
 
 interface LeaseScheduleProps {
@@ -33,7 +33,7 @@ export function LeaseSchedule({ schedule, isPressable = false }: LeaseSchedulePr
 
 function InstalmentRow({ row, isPressable }: { row: ScheduleRow; isPressable: boolean }) {
   const { dueDate, amount, chargeId, chargeStatus } = row;
-  const pill = chargeStatus && getChargePill({ status: chargeStatus, dueDate });
+  const pill = chargeStatus && getInstalmentPill(chargeStatus, dueDate);
   const content = (
     <>
       <View style={styles.figures}>
@@ -63,6 +63,13 @@ function InstalmentRow({ row, isPressable }: { row: ScheduleRow; isPressable: bo
   );
 }
 
+/** The row already shows the due date, so the pill does not repeat it. */
+function getInstalmentPill(status: ChargeStatus, dueDate: string): PillContent {
+  const pill = getChargePill({ status, dueDate });
+  if (isOverdue({ status, dueDate })) return { ...pill, label: 'Overdue' };
+  return status === 'due' && countDaysUntil(dueDate) > 0 ? { ...pill, label: 'Upcoming' } : pill;
+}
+
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
@@ -78,5 +85,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  status: { minWidth: 100, alignItems: 'flex-end' },
+  status: { minWidth: 84, alignItems: 'flex-end' },
 });

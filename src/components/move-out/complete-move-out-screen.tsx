@@ -20,6 +20,7 @@ import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { DecisionHistory } from '@/components/ui/decision-history';
 import { PersonCard } from '@/components/ui/person-card';
 import { RoundButton } from '@/components/ui/round-button';
+import { Text } from '@/components/ui/text';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import {
   useCancelMoveOut,
@@ -43,7 +44,7 @@ export function CompleteMoveOutScreen({ title, query, review }: CompleteMoveOutS
   const preview = useSettlementPreview(moveOut, deductions);
   const completion = useCompleteMoveOut(moveOut.id);
   const confirmSheet = useDisclosure();
-  const balance = preview.isPlaceholderData || preview.error ? undefined : preview.data?.balance;
+  const balance = preview.isPlaceholderData ? undefined : preview.data?.balance;
 
   async function completeMoveOut(expectedBalance: number) {
     await completion.mutateAsync({ deductions, expectedBalance });
@@ -56,11 +57,16 @@ export function CompleteMoveOutScreen({ title, query, review }: CompleteMoveOutS
       query={query}
       action={<MoreActions review={review} />}
       footer={
-        <WriteButton
-          label="Complete move-out"
-          isDisabled={balance === undefined}
-          onPress={confirmSheet.open}
-        />
+        <>
+          <Text variant="small" color="textSecondary" isCentered>
+            {balance === undefined ? 'Working out the balance' : describeOutcome(balance)}
+          </Text>
+          <WriteButton
+            label="Complete move-out"
+            isDisabled={balance === undefined}
+            onPress={confirmSheet.open}
+          />
+        </>
       }
     >
       <ScrollContent query={query}>

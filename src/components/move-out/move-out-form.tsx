@@ -43,7 +43,7 @@ export function MoveOutForm({ query, detail, onSubmit }: MoveOutFormProps) {
         control={form.control}
         name="vacatingDate"
         label="Vacating date"
-        hint={`Your last day at home. With 30 days' notice, the earliest is ${formatDate(earliestMoveOutDate)}.`}
+        hint={`With 30 days' notice, ${formatDate(earliestMoveOutDate)} or later.`}
         minimumDate={getToday()}
         maximumDate={lease.endDate}
         initialValue={earliestMoveOutDate}

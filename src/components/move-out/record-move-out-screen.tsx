@@ -102,7 +102,7 @@ function RecordMoveOutForm({ query, options }: { query: ScreenQuery; options: Mo
         control={form.control}
         name="vacatingDate"
         label="Vacating date"
-        hint="Rent is owed up to and including this day. No notice period applies."
+        hint="The last day of rent. No notice period applies."
         minimumDate={earliestVacatingDate}
         maximumDate={latestVacatingDate}
         initialValue={getToday()}

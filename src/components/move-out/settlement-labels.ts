@@ -5,7 +5,7 @@ import { formatAmount } from '@/utils/numbers';
 
 export function getBalanceLabel(balance: number): string {
   if (balance === 0) return 'Balance';
-  return balance > 0 ? 'Refund' : 'To pay';
+  return balance > 0 ? 'Refund' : 'Final payment';
 }
 
 export function getSettlementPill({ balance, refundSentAt, fee }: Settlement): PillContent {
@@ -24,7 +24,7 @@ export function describeBalance({ balance, refundSentAt, fee }: Settlement): str
   if (balance > 0) {
     return refundSentAt
       ? `We sent your refund of ${formatAmount(balance)} on ${formatDate(refundSentAt)}.`
-      : `We'll refund ${formatAmount(balance)} and tell you when it's sent.`;
+      : `We'll refund ${formatAmount(balance)} to your bank.`;
   }
   if (fee?.status === 'due') return `There's ${formatAmount(-balance)} left to pay.`;
   if (fee?.status === 'processing') return "We're confirming your final payment.";

@@ -57,9 +57,7 @@ function LoadedRenewForm({
   const footer = (
     <>
       <Text variant="small" color="textSecondary" isCentered>
-        {countDaysUntil(nextTerm.startDate) > 0
-          ? 'You can withdraw until we approve it'
-          : 'Your new lease starts as soon as you accept'}
+        {isBlocked ? 'Update your documents first' : describeAcceptance(nextTerm.startDate)}
       </Text>
       <FormActions submission={submission} label="Accept offer" isDisabled={isBlocked} />
     </>
@@ -97,4 +95,10 @@ function LoadedRenewForm({
       </ScrollContent>
     </Screen>
   );
+}
+
+function describeAcceptance(startDate: string): string {
+  return countDaysUntil(startDate) > 0
+    ? 'You can withdraw until we approve it'
+    : 'Your new lease starts as soon as you accept';
 }
