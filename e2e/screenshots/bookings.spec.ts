@@ -2,6 +2,7 @@ import {
   expectText,
   fillField,
   getSheet,
+  getText,
   pickDate,
   pressButton,
   selectOption,
@@ -54,6 +55,7 @@ test('late booking and the limit @main', async ({ openApp }) => {
   });
   await createEveningBooking(amenityId, resident, 2);
   const page = await openApp(resident, { path: '/bookings' });
+  await captureScreen(page, 'bookings-long-name');
   await pressButton(page, /Open 24 hours$/);
   await page.getByRole('radio', { name: /Free$/ }).first().click();
   await pressButton(page, 'Confirm booking');
@@ -89,6 +91,8 @@ test('staff amenities @main', async ({ openApp }) => {
   await pressButton(getSheet(page), 'Go back');
   await pressButton(page, 'Edit amenity');
   await captureScreen(page, 'staff-amenity-edit');
+  await getText(page, '7:30 – 8:30 pm').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'staff-amenity-edit-preview');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await pressButton(page, /^Gym studio, Creek/);

@@ -57,17 +57,7 @@ export function AmenityForm({
           options={communities.map(({ id, name }) => ({ value: id, label: name }))}
         />
       )}
-      <FieldRow>
-        <TextField control={control} name="name" label="Name" enterKeyHint="done" isFlexible />
-        <TextField
-          control={control}
-          name="capacity"
-          label="Places per slot"
-          inputMode="numeric"
-          enterKeyHint="done"
-          isFlexible
-        />
-      </FieldRow>
+      <TextField control={control} name="name" label="Name" enterKeyHint="done" />
       <FieldRow>
         <DateField control={control} name="openTime" label="Opens" mode="time" isFlexible />
         <DateField
@@ -95,6 +85,14 @@ export function AmenityForm({
           isFlexible
         />
       </FieldRow>
+      <TextField
+        control={control}
+        name="capacity"
+        label="Places per slot"
+        hint="How many residents can book the same slot."
+        inputMode="numeric"
+        enterKeyHint="done"
+      />
       <SlotPreview schedule={{ openTime, closeTime, slotMinutes, gapMinutes }} />
     </FormScreen>
   );

@@ -7,7 +7,6 @@ import { formatPeriod } from '@/components/amenities/schedule-format';
 import { InlineQueryState } from '@/components/layout/inline-query-state';
 import { CardList } from '@/components/ui/card';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
-import { DateTile } from '@/components/ui/date-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { SkeletonRows } from '@/components/ui/skeleton';
@@ -58,7 +57,6 @@ export function ClosureSection({ amenityId }: { amenityId: string }) {
             {closures.map((closure) => (
               <ListRow
                 key={closure.id}
-                leading={<DateTile date={closure.start} tone="warning" />}
                 title={closure.reason}
                 subtitle={formatPeriod(closure)}
                 trailing={

@@ -1,11 +1,13 @@
+import { StyleSheet, View } from 'react-native';
+
 import type { PreviewSlotsParams } from '@/api/generated';
 import { InlineQueryState } from '@/components/layout/inline-query-state';
 import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
-import { Pill } from '@/components/ui/pill';
+import { Grid } from '@/components/ui/grid';
 import { SkeletonBlock } from '@/components/ui/skeleton';
-import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { colors, radius, spacing } from '@/constants/theme';
 import { useSlotPreview } from '@/queries/use-staff-amenities';
 import { formatTimeRange } from '@/utils/dates';
 import { formatCount } from '@/utils/numbers';
@@ -23,14 +25,22 @@ export function SlotPreview({ schedule }: { schedule: PreviewSlotsParams }) {
             <Text weight="semibold" aria-live="polite">
               {formatCount(slots.length, 'slot')} a day
             </Text>
-            <Row isWrapping>
+            <Grid columnCount={2} gap="sm">
               {slots.map(({ start, end }) => (
-                <Pill key={start} label={formatTimeRange(start, end)} tone="plain" />
+                <View key={start} style={styles.slot}>
+                  <Text variant="caption" weight="semibold" isCentered>
+                    {formatTimeRange(start, end)}
+                  </Text>
+                </View>
               ))}
-            </Row>
+            </Grid>
           </Card>
         )
       }
     </InlineQueryState>
   );
 }
+
+const styles = StyleSheet.create({
+  slot: { paddingVertical: spacing.sm, borderRadius: radius.control, backgroundColor: colors.card },
+});
