@@ -3,7 +3,7 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import type { Community } from '@/api/generated';
 import { type AmenityFormValues, amenitySchema } from '@/components/amenities/amenity-form-values';
-import { formatDuration, formatGap } from '@/components/amenities/schedule-format';
+import { formatGap, formatShortDuration } from '@/components/amenities/schedule-format';
 import { SlotPreview } from '@/components/amenities/slot-preview';
 import { SelectField } from '@/components/form/choice-fields';
 import { CustomField } from '@/components/form/custom-field';
@@ -74,7 +74,7 @@ export function AmenityForm({
           control={control}
           name="slotMinutes"
           label="Slot length"
-          options={buildOptions(SLOT_MINUTES, defaultValues.slotMinutes, formatDuration)}
+          options={buildOptions(SLOT_MINUTES, defaultValues.slotMinutes, formatShortDuration)}
           isFlexible
         />
         <SelectField

@@ -25,8 +25,13 @@ export function formatDuration(minutes: number): string {
   return isWholeHours ? formatCount(minutes / 60, 'hour') : formatCount(minutes, 'minute');
 }
 
+/** "90 min" or "3 hours", for a half-width field. */
+export function formatShortDuration(minutes: number): string {
+  return formatDuration(minutes).replace(/minutes?$/, 'min');
+}
+
 export function formatGap(minutes: number): string {
-  return minutes === 0 ? 'No gap' : formatDuration(minutes);
+  return minutes === 0 ? 'No gap' : formatShortDuration(minutes);
 }
 
 /** "Tue 12 Jan, 6:00 – 7:00 pm", or both days in full when they differ. */

@@ -18,7 +18,6 @@ import { radius, spacing } from '@/constants/theme';
 import { useStaffCommunities } from '@/queries/use-communities';
 import { useStaffAmenities } from '@/queries/use-staff-amenities';
 import { formatCount } from '@/utils/numbers';
-import { joinParts } from '@/utils/text';
 
 function openEditor() {
   router.push('/staff/amenities/new');
@@ -67,11 +66,12 @@ interface AmenityCardProps {
 }
 
 function AmenityCard({ amenity, showsCommunity }: AmenityCardProps) {
-  const caption = joinParts(showsCommunity && amenity.communityName, formatOpeningHours(amenity));
+  const hours = formatOpeningHours(amenity);
+  const captions = showsCommunity ? [amenity.communityName, hours] : [hours];
   const pill = buildTodayPill(amenity);
   return (
     <PressableCard
-      label={`${amenity.name}, ${caption}, ${pill.label}`}
+      label={[amenity.name, ...captions, pill.label].join(', ')}
       isFlush
       style={styles.card}
       onPress={() => router.push(`/staff/amenities/${amenity.id}`)}
@@ -80,9 +80,11 @@ function AmenityCard({ amenity, showsCommunity }: AmenityCardProps) {
       <Column isFlexible gap="sm" align="flex-start">
         <Column>
           <Text weight="semibold">{amenity.name}</Text>
-          <Text variant="small" color="textSecondary">
-            {caption}
-          </Text>
+          {captions.map((caption) => (
+            <Text key={caption} variant="small" color="textSecondary">
+              {caption}
+            </Text>
+          ))}
         </Column>
         <Pill {...pill} />
       </Column>

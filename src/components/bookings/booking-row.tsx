@@ -8,6 +8,8 @@ import type { Tone } from '@/constants/theme';
 import { countDaysUntil, formatTimeRange, toDubaiTime } from '@/utils/dates';
 import { joinParts } from '@/utils/text';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export const BOOKING_STATUS_PILLS: Record<BookingStatus, PillContent> = {
   confirmed: { label: 'Confirmed', tone: 'success' },
   cancelled: { label: 'Cancelled', tone: 'danger' },
@@ -23,14 +25,13 @@ interface BookingRowProps {
 export function BookingRow({ booking, tone, showsCommunity, trailing }: BookingRowProps) {
   const { start, end } = booking;
   const day = countDaysUntil(start) === 0 ? 'Today' : toDubaiTime(start).format('ddd');
+  // A narrow screen then wraps after the day, not inside a time.
+  const times = formatTimeRange(start, end).replaceAll(' ', NO_BREAK_SPACE);
   return (
     <ListRow
       leading={<DateTile date={start} tone={tone} />}
       title={booking.amenityName}
-      subtitle={joinParts(
-        `${day} ${formatTimeRange(start, end)}`,
-        showsCommunity && booking.communityName,
-      )}
+      subtitle={joinParts(`${day} ${times}`, showsCommunity && booking.communityName)}
       trailing={trailing}
     />
   );
