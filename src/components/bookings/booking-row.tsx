@@ -25,8 +25,8 @@ interface BookingRowProps {
 export function BookingRow({ booking, tone, showsCommunity, trailing }: BookingRowProps) {
   const { start, end } = booking;
   const day = countDaysUntil(start) === 0 ? 'Today' : toDubaiTime(start).format('ddd');
-  // A narrow screen then wraps after the day, not inside a time.
-  const times = formatTimeRange(start, end).replaceAll(' ', NO_BREAK_SPACE);
+  // A narrow screen must not wrap between a time and its "am" or "pm".
+  const times = formatTimeRange(start, end).replace(/ (?=[ap]m)/g, NO_BREAK_SPACE);
   return (
     <ListRow
       leading={<DateTile date={start} tone={tone} />}
