@@ -2,13 +2,14 @@ import { execSync } from 'node:child_process';
 
 import { defineConfig } from '@playwright/test';
 
+import type { PhoneOptions } from './e2e/support/fixtures';
 import { APP_ORIGIN } from './e2e/support/origins';
 
 const executablePath =
   process.env.CHROMIUM_PATH ??
   execSync('command -v chromium || command -v chromium-browser').toString().trim();
 
-export default defineConfig({
+export default defineConfig<PhoneOptions>({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
@@ -36,6 +37,13 @@ export default defineConfig({
       grep: /@main/,
       use: { viewport: { width: 320, height: 568 }, deviceScaleFactor: 2 },
     },
+    {
+      name: 'large-text',
+      testMatch: 'screenshots/*.spec.ts',
+      grep: /@main/,
+      use: { fontScale: 1.3, deviceScaleFactor: 2 },
+    },
+    { name: 'bench', testMatch: 'bench/*.spec.ts', workers: 1, timeout: 600_000 },
   ],
   webServer: {
     command: 'npm run e2e:serve',

@@ -11,7 +11,7 @@ const API_ROUTES = '**/api/v1/**';
 export async function captureScreen(page: Page, name: string, { isLoading = false } = {}) {
   if (!isLoading) await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
   await page.waitForTimeout(ANIMATION_SETTLE_MS);
-  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+  await page.waitForFunction(areShownImagesLoaded);
   await page.screenshot({ path: `screenshots/${test.info().project.name}/${name}.png` });
 
   const { violations } = await new AxeBuilder({ page })
@@ -23,6 +23,26 @@ export async function captureScreen(page: Page, name: string, { isLoading = fals
     nodes.map((node) => `${name}: ${id}: ${node.html.slice(0, 200)}`),
   );
   expect.soft(failures).toEqual([]);
+  expect.soft(await page.evaluate(findSmallTargets), `${name}: small touch targets`).toEqual([]);
+}
+
+/** Runs in the page. An image out of view loads lazily. */
+function areShownImagesLoaded() {
+  return [...document.images].every((image) => {
+    const { top, left } = image.getBoundingClientRect();
+    return image.complete || !image.checkVisibility() || top > innerHeight || left > innerWidth;
+  });
+}
+
+/** Runs in the page. Links inside a sentence and the system's switch keep their own size. */
+function findSmallTargets() {
+  const controls = document.querySelectorAll<HTMLElement>(
+    '[role=button], [role=tab], [role=radio], [role=checkbox]',
+  );
+  return [...controls]
+    .filter((control) => control.checkVisibility())
+    .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < 44)
+    .map((control) => `${control.ariaLabel}: ${control.offsetWidth}×${control.offsetHeight}`);
 }
 
 /** Captures the loading, error and offline states of the route at `path`. */

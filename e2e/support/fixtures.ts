@@ -1,6 +1,7 @@
 import { test as base, expect, type Page, type WebSocket } from '@playwright/test';
 
 import type { PushPermission } from '@/adapters/push-gateway';
+import { typography } from '@/constants/theme';
 
 import { APP_ORIGIN } from './origins';
 import { createSession } from './server';
@@ -16,8 +17,14 @@ interface AppOptions {
 /** Opens the app on a new phone, signed in as `subject`, or signed out for null. */
 export type OpenApp = (subject: string | null, options?: AppOptions) => Promise<Page>;
 
-export const test = base.extend<{ openApp: OpenApp }>({
-  openApp: async ({ browser }, provide) => {
+export interface PhoneOptions {
+  /** The phone's text size setting. */
+  fontScale: number;
+}
+
+export const test = base.extend<PhoneOptions & { openApp: OpenApp }>({
+  fontScale: [1, { option: true }],
+  openApp: async ({ browser, fontScale }, provide) => {
     const pages: Page[] = [];
     const pageErrors: Error[] = [];
 
@@ -32,6 +39,7 @@ export const test = base.extend<{ openApp: OpenApp }>({
       pages.push(page);
       page.on('pageerror', (error) => pageErrors.push(error));
       await applyPhoneInsets(page);
+      if (fontScale !== 1) await applyFontScale(page, fontScale);
       await prepare?.(page);
 
       const readiness: Promise<unknown>[] = [];
@@ -53,6 +61,20 @@ async function applyPhoneInsets(page: Page) {
   const insets = isSmallPhone ? { top: 20 } : { top: 47, bottom: 34 };
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+}
+
+/** A browser has no text size setting, so each size of the type scale is overridden. */
+async function applyFontScale(page: Page, fontScale: number) {
+  const rules = Object.values(typography).map(
+    ({ fontSize, lineHeight }) =>
+      `[style*="font-size: ${fontSize}px"] { font-size: ${fontSize * fontScale}px !important; line-height: ${lineHeight * fontScale}px !important }`,
+  );
+  rules.push(`input, textarea { font-size: ${typography.body.fontSize * fontScale}px !important }`);
+  await page.addInitScript((css) => {
+    const sheet = new CSSStyleSheet();
+    sheet.replaceSync(css);
+    document.adoptedStyleSheets = [sheet];
+  }, rules.join('\n'));
 }
 
 function waitForLiveConnection(page: Page): Promise<void> {
