@@ -6561,7 +6561,7 @@ components:
       - unitCode
     ResidentStanding:
       type: object
-      description: What staff weigh before they offer or approve another year.
+      description: The resident's overdue amount and expired documents.
       properties:
         resident:
           allOf:

@@ -15,7 +15,7 @@ env = environ.Env()
 
 
 def get_required_variable(name: str) -> str:
-    """Return the variable `name`. A blank secret is no secret, so it counts as missing."""
+    """Return the variable `name`. A blank value counts as missing."""
     value: str = env.str(name, default="")
     if not value.strip():
         raise ImproperlyConfigured(f"Set the {name} environment variable")

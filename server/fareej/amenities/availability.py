@@ -66,10 +66,12 @@ def get_slot_availability(amenity: Amenity, user: User, day: date) -> list[SlotA
     start, end = slots[0].start, slots[-1].end
     closures = list(amenity.closures.filter(start__lt=end, end__gt=start))
     bookings = get_overlapping_bookings(amenity, start, end).values_list("start", "end", "user_id")
-    holds = [(Slot(held_start, held_end), user_id) for held_start, held_end, user_id in bookings]
+    booked_slots = [(Slot(*period), user_id) for *period, user_id in bookings]
     availability = []
     for slot in slots:
-        holder_ids = [user_id for held_slot, user_id in holds if slot.overlaps(held_slot)]
+        holder_ids = [
+            user_id for booked_slot, user_id in booked_slots if slot.overlaps(booked_slot)
+        ]
         closure = next(filter(slot.overlaps, closures), None)
         remaining_capacity = 0 if closure else max(amenity.capacity - len(holder_ids), 0)
         if user.id in holder_ids:

@@ -1,4 +1,4 @@
-from fareej.amenities.views.residents import AmenityViewSet, BookingViewSet
+from fareej.amenities.views.resident import AmenityViewSet, BookingViewSet
 from fareej.amenities.views.staff import StaffAmenityViewSet, StaffClosureViewSet
 from fareej.core.routers import create_router
 

@@ -2,17 +2,12 @@ from django.db.models import QuerySet
 from django.utils import timezone
 
 from fareej.accounts.models import User
-from fareej.communities.models import Unit, UnitStatus
 from fareej.payments.models import Charge, ChargeStatus, Payment, Refund
 
 
 def get_app_users() -> QuerySet[User]:
     """Return the people who have signed in to the app and given their name."""
     return User.objects.filter(is_active=True, is_superuser=False).exclude(full_name="")
-
-
-def get_available_units() -> QuerySet[Unit]:
-    return Unit.objects.filter(status=UnitStatus.AVAILABLE)
 
 
 def get_overdue_charges() -> QuerySet[Charge]:

@@ -8,6 +8,7 @@ from django.urls import URLPattern, URLResolver, path, reverse
 from fareej.back_office import selectors
 from fareej.back_office.photos import download_photo
 from fareej.back_office.sign_in import SignInForm
+from fareej.communities.selectors import get_available_units
 
 # The menu: section name -> model label -> link text.
 MENU = {
@@ -26,7 +27,7 @@ MENU = {
 
 
 class BackOfficeSite(admin.AdminSite):
-    """A site of its own, so that the models that libraries register with Django's stay out."""
+    """A separate site, which excludes the models that libraries register with Django's."""
 
     site_header = site_title = "Fareej back office"
     index_title = "Overview"
@@ -55,7 +56,7 @@ class BackOfficeSite(admin.AdminSite):
         self, request: HttpRequest, extra_context: dict[str, Any] | None = None
     ) -> TemplateResponse:
         totals = [
-            ("Available units", selectors.get_available_units(), "communities_unit"),
+            ("Available units", get_available_units(), "communities_unit"),
             ("Overdue charges", selectors.get_overdue_charges(), "payments_charge"),
             ("Flagged payments", selectors.get_flagged_payments(), "payments_payment"),
             ("Refunds to send", selectors.get_unsent_refunds(), "payments_refund"),

@@ -15,13 +15,13 @@ def get_user(request: Request) -> User:
 
 
 def parse_body(request: Request, serializer_class: type[BaseSerializer[Any]]) -> dict[str, Any]:
-    return _validate(serializer_class(data=request.data))
+    return _validate_data(serializer_class(data=request.data))
 
 
 def parse_query(request: Request, serializer_class: type[BaseSerializer[Any]]) -> dict[str, Any]:
-    return _validate(serializer_class(data=request.query_params))
+    return _validate_data(serializer_class(data=request.query_params))
 
 
-def _validate(serializer: BaseSerializer[Any]) -> dict[str, Any]:
+def _validate_data(serializer: BaseSerializer[Any]) -> dict[str, Any]:
     serializer.is_valid(raise_exception=True)
     return dict(serializer.validated_data)

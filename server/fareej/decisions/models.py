@@ -17,7 +17,7 @@ class DecisionAction(models.TextChoices):
 class Decision(BaseModel):
     """Who decided what about a record, when and why."""
 
-    # The id of a lease, document, move request, offer, charge or refund.
+    # The id of the decided record, of any model. UUIDs are unique across tables.
     subject_id = models.UUIDField(db_index=True)
     staff = models.ForeignKey(User, models.PROTECT, related_name="+")
     action = models.CharField(choices=DecisionAction)

@@ -1,7 +1,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from django.db.models import Exists, OuterRef, QuerySet
+from django.db.models import Exists, OuterRef, Q, QuerySet
 from django.utils import timezone
 
 from fareej.accounts.models import User
@@ -38,6 +38,14 @@ def get_governing_documents(user_id: UUID) -> QuerySet[Document]:
         .order_by("type", "lease_id", "-created_at")
         .distinct("type", "lease_id")
     )
+
+
+def get_review_documents(lease: Lease) -> QuerySet[Document]:
+    """Return the identity documents and contract that staff may see while `lease` is open."""
+    if lease.status not in OPEN_STATUSES:
+        return Document.objects.none()
+    documents = get_governing_documents(lease.user_id)
+    return documents.filter(Q(type__in=IDENTITY_TYPES) | Q(lease=lease))
 
 
 def get_expired_identity_types(user_id: UUID) -> list[DocumentType]:

@@ -71,7 +71,7 @@ def close_enquiry(*, actor: User, enquiry_id: UUID) -> None:
 
 
 @transaction.atomic
-def mark_read(*, enquiry_id: UUID) -> None:
+def mark_enquiry_read(*, enquiry_id: UUID) -> None:
     enquiry = _lock_enquiry(enquiry_id)
     if enquiry.is_unread:
         enquiry.is_unread = False

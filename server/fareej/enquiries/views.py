@@ -65,8 +65,8 @@ class EnquiryViewSet(BaseEnquiryViewSet):
 
     @extend_schema(operation_id="markEnquiryRead", request=None, responses={204: None})
     @action(["put"], detail=True, url_path="read")
-    def mark_read(self, request: Request, pk: str) -> Response:
-        services.mark_read(enquiry_id=self.get_object().id)
+    def mark_enquiry_read(self, request: Request, pk: str) -> Response:
+        services.mark_enquiry_read(enquiry_id=self.get_object().id)
         return Response(status=204)
 
     @describe_message_list("listEnquiryMessages")

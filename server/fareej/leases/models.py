@@ -4,6 +4,7 @@ from django.db.models import Q
 from fareej.accounts.models import User
 from fareej.communities.models import Community, Unit
 from fareej.core.models import BaseModel
+from fareej.leases.terms import Instalment, build_schedule
 
 
 class LeaseStatus(models.TextChoices):
@@ -90,6 +91,26 @@ class Lease(BaseModel):
 
     def __str__(self) -> str:
         return f"{self.user}, {self.unit}"
+
+    @property
+    def planned_instalments(self) -> list[Instalment]:
+        return build_schedule(
+            start_date=self.start_date,
+            annual_rent=self.annual_rent,
+            instalment_count=self.instalments,
+        )
+
+    @property
+    def route(self) -> str:
+        return f"/leases/{self.id}"
+
+    @property
+    def move_in_route(self) -> str:
+        return f"{self.route}/move-in"
+
+    @property
+    def move_out_route(self) -> str:
+        return f"{self.route}/move-out"
 
 
 class MoveType(models.TextChoices):

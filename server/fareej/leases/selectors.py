@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import OuterRef, QuerySet
 from django.utils import timezone
 
 from fareej.accounts.models import User
@@ -62,6 +62,11 @@ def get_open_application(user: User) -> Lease | None:
 def get_staff_applications(staff: User) -> QuerySet[Lease]:
     """Return the leases in the communities of `staff` in any status, except renewals."""
     return get_staff_leases(staff).filter(previous_lease=None)
+
+
+def get_pending_renewals(lease: Lease | OuterRef) -> QuerySet[Lease]:
+    """Return the renewals of `lease` that have not started. A constraint allows at most one."""
+    return Lease.objects.filter(previous_lease=lease, status=LeaseStatus.RENEWAL_PENDING)
 
 
 def get_staff_move_ins(staff: User) -> QuerySet[MoveRequest]:

@@ -7,6 +7,8 @@ from dateutil.relativedelta import relativedelta
 
 TERM_MONTHS = 12
 MAX_INSTALMENTS = 12
+# The deposit and each of 12 instalments then exceed the payment provider's minimum amount.
+MIN_ANNUAL_RENT = 1_000_00
 DEPOSIT_PERCENT = 5
 START_WINDOW = timedelta(days=90)
 

@@ -28,7 +28,9 @@ class HintConsumer(AsyncJsonWebsocketConsumer):
 
     async def connect(self) -> None:
         self.joined_groups: set[str] = set()
-        self.close_timer = asyncio.create_task(self.close_after(AUTHENTICATION_TIMEOUT_SECONDS))
+        self.close_timer = asyncio.create_task(
+            self.close_after_delay(AUTHENTICATION_TIMEOUT_SECONDS)
+        )
         await self.accept()
 
     async def receive(
@@ -43,7 +45,7 @@ class HintConsumer(AsyncJsonWebsocketConsumer):
             return
         self.user_id = UUID(token["user_id"])
         self.close_timer.cancel()
-        self.close_timer = asyncio.create_task(self.close_after(token["exp"] - time.time()))
+        self.close_timer = asyncio.create_task(self.close_after_delay(token["exp"] - time.time()))
         await self.refresh_groups()
         await self.send_topic("ready")
 
@@ -75,7 +77,7 @@ class HintConsumer(AsyncJsonWebsocketConsumer):
             await self.channel_layer.group_discard(group, self.channel_name)
         self.joined_groups = groups
 
-    async def close_after(self, delay_seconds: float) -> None:
+    async def close_after_delay(self, delay_seconds: float) -> None:
         await asyncio.sleep(delay_seconds)
         await self.close(UNAUTHORIZED_CLOSE_CODE)
 

@@ -2,8 +2,8 @@ from django.db.models import OuterRef, QuerySet, Subquery
 
 from fareej.accounts.models import User
 from fareej.communities.selectors import get_staff_community_ids
-from fareej.leases.models import OPEN_MOVE_STATUSES, Lease, LeaseStatus, MoveRequest, MoveType
-from fareej.leases.selectors import get_staff_leases
+from fareej.leases.models import OPEN_MOVE_STATUSES, Lease, MoveRequest, MoveType
+from fareej.leases.selectors import get_pending_renewals, get_staff_leases
 from fareej.move_outs.models import Settlement
 from fareej.payments.models import UNPAID_STATUSES, Charge
 
@@ -19,9 +19,7 @@ def get_leases_with_move_out_conflicts(staff: User) -> QuerySet[Lease]:
     open_move_outs = MoveRequest.objects.filter(
         lease=OuterRef("id"), type=MoveType.OUT, status__in=OPEN_MOVE_STATUSES
     )
-    pending_renewals = Lease.objects.filter(
-        previous_lease=OuterRef("id"), status=LeaseStatus.RENEWAL_PENDING
-    )
+    pending_renewals = get_pending_renewals(OuterRef("pk"))
     return (
         get_staff_leases(staff)
         .select_related("user", "unit__community")

@@ -5,7 +5,7 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from fareej.accounts.serializers import PersonSerializer
-from fareej.core.serializers import FilsField
+from fareej.core.serializers import FilsField, ParsedField
 from fareej.decisions.selectors import get_decisions
 from fareej.decisions.serializers import DecisionSerializer
 from fareej.leases.models import Lease, MoveRequest, MoveStatus
@@ -20,23 +20,12 @@ from fareej.payments.models import Charge
 MAX_DEDUCTION_COUNT = 20
 
 
-class IbanField(serializers.CharField):
-    def __init__(self, **kwargs: Any) -> None:
-        super().__init__(max_length=60, **kwargs)
-
-    def to_internal_value(self, data: Any) -> str:
-        try:
-            return parse_iban(super().to_internal_value(data))
-        except ValueError as error:
-            raise serializers.ValidationError(str(error)) from error
-
-
 class VacatingDateSerializer(serializers.Serializer[Any]):
     vacating_date = serializers.DateField()
 
 
 class NewMoveOutSerializer(VacatingDateSerializer):
-    iban = IbanField()
+    iban = ParsedField(parse_iban, max_length=60)
 
 
 class SettlementLineSerializer(serializers.Serializer[Any]):

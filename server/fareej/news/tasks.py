@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 from fareej.core.jobs import schedule_job
-from fareej.news.services import pushes
+from fareej.news.services import notifications
 
-schedule_job(pushes.push_new_announcements, interval=timedelta(seconds=2))
-schedule_job(pushes.push_event_reminders, interval=timedelta(minutes=1))
+schedule_job(notifications.push_new_announcements, interval=timedelta(seconds=2))
+schedule_job(notifications.push_event_reminders, interval=timedelta(minutes=1))

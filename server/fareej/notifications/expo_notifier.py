@@ -41,7 +41,7 @@ class ExpoNotifier(Notifier):
         return results
 
     def find_dead_receipts(self, receipt_ids: list[str]) -> set[str]:
-        receipts = self._post("getReceipts", {"ids": receipt_ids})
+        receipts = self._post_json("getReceipts", {"ids": receipt_ids})
         return {
             receipt_id
             for receipt_id, receipt in receipts.items()
@@ -52,7 +52,7 @@ class ExpoNotifier(Notifier):
         time.sleep(max(0, self.next_send_time - time.monotonic()))
         self.next_send_time = time.monotonic() + len(messages) / MAX_MESSAGES_PER_SECOND
         try:
-            tickets = self._post("send", [_build_payload(message) for message in messages])
+            tickets = self._post_json("send", [_build_payload(message) for message in messages])
         except MalformedRequestError:
             return self._isolate_malformed_messages(messages)
         except NotifierError as error:
@@ -68,7 +68,7 @@ class ExpoNotifier(Notifier):
         middle = len(messages) // 2
         return self._send_chunk(messages[:middle]) + self._send_chunk(messages[middle:])
 
-    def _post(self, path: str, payload: Any) -> Any:
+    def _post_json(self, path: str, payload: Any) -> Any:
         try:
             response = self.session.post(
                 f"{self.base_url}/{path}", json=payload, timeout=TIMEOUT_SECONDS

@@ -38,6 +38,14 @@ def get_own_charges(user: User) -> QuerySet[Charge]:
     )
 
 
+def get_unpaid_charges(user: User) -> QuerySet[Charge]:
+    return Charge.objects.filter(lease__user=user, status__in=UNPAID_STATUSES)
+
+
+def get_unsent_refunds(user: User) -> QuerySet[Refund]:
+    return Refund.objects.filter(lease__user=user, sent_at=None).order_by("created_at")
+
+
 def get_paid_charges(user: User) -> QuerySet[Charge]:
     return get_own_charges(user).filter(status=ChargeStatus.PAID).order_by("-paid_at", "id")
 
@@ -59,7 +67,7 @@ def get_dues(user: User) -> Dues:
     return Dues(
         charges=[charge for charge in charges if charge.status in UNPAID_STATUSES],
         schedules=list(schedules.values()),
-        refunds=Refund.objects.filter(lease__user=user, sent_at=None).order_by("created_at"),
+        refunds=get_unsent_refunds(user),
     )
 
 

@@ -8,7 +8,7 @@ from django.utils import timezone
 from fareej.accounts.models import User
 from fareej.leases.models import OPEN_MOVE_STATUSES, OPEN_STATUSES, Lease, LeaseStatus
 from fareej.leases.selectors import get_own_leases, get_staff_leases
-from fareej.leases.terms import build_schedule
+from fareej.leases.terms import Instalment, build_schedule
 from fareej.move_outs.selectors import get_unpaid_tenancy_charges
 from fareej.payments.models import ChargeKind
 from fareej.renewals.models import RenewalOffer
@@ -73,10 +73,6 @@ def get_latest_renewal(lease: Lease) -> Lease | None:
     return lease.renewals.order_by("created_at").last()
 
 
-def get_pending_renewal(lease: Lease) -> Lease | None:
-    return lease.renewals.filter(status=LeaseStatus.RENEWAL_PENDING).first()
-
-
 def get_schedule(lease: Lease) -> list[ScheduleRow]:
     """Return the deposit and rent charges of `lease`, or its planned instalments if it has none."""
     charges = lease.charges.exclude(kind=ChargeKind.FEE).order_by("kind", "instalment_index")
@@ -84,11 +80,7 @@ def get_schedule(lease: Lease) -> list[ScheduleRow]:
         ScheduleRow(charge.kind, charge.due_date, charge.amount, charge.id, charge.status)
         for charge in charges
     ]
-    return charged_rows or _build_planned_schedule(
-        start_date=lease.start_date,
-        annual_rent=lease.annual_rent,
-        instalment_count=lease.instalments,
-    )
+    return charged_rows or _build_planned_rows(lease.planned_instalments)
 
 
 def build_renewal_plans(offer: RenewalOffer) -> list[RenewalPlan]:
@@ -97,8 +89,10 @@ def build_renewal_plans(offer: RenewalOffer) -> list[RenewalPlan]:
     return [
         RenewalPlan(
             instalments=count,
-            schedule=_build_planned_schedule(
-                start_date=start_date, annual_rent=offer.annual_rent, instalment_count=count
+            schedule=_build_planned_rows(
+                build_schedule(
+                    start_date=start_date, annual_rent=offer.annual_rent, instalment_count=count
+                )
             ),
         )
         for count in range(1, offer.lease.unit.max_instalments + 1)
@@ -110,12 +104,7 @@ def get_overdue_amount(lease: Lease) -> int:
     return int(overdue_charges.aggregate(total=Sum("amount", default=0))["total"])
 
 
-def _build_planned_schedule(
-    *, start_date: date, annual_rent: int, instalment_count: int
-) -> list[ScheduleRow]:
-    instalments = build_schedule(
-        start_date=start_date, annual_rent=annual_rent, instalment_count=instalment_count
-    )
+def _build_planned_rows(instalments: list[Instalment]) -> list[ScheduleRow]:
     return [
         ScheduleRow(ChargeKind.RENT, instalment.due_date, instalment.amount)
         for instalment in instalments

@@ -13,6 +13,7 @@ from fareej.documents.models import DocumentType
 from fareej.documents.selectors import get_expired_identity_types
 from fareej.leases.models import OPEN_STATUSES, Lease
 from fareej.leases.serializers import LeaseSerializer
+from fareej.leases.terms import MAX_INSTALMENTS, MIN_ANNUAL_RENT
 from fareej.move_outs.selectors import get_latest_move_out, get_open_move_out
 from fareej.move_outs.serializers import MoveOutSerializer
 from fareej.move_outs.windows import get_earliest_move_out_date
@@ -20,8 +21,6 @@ from fareej.payments.models import ChargeKind, ChargeStatus
 from fareej.renewals import selectors, windows
 from fareej.renewals.models import RenewalOffer
 from fareej.renewals.terms import calculate_next_term
-
-MIN_ANNUAL_RENT = 1_000_00
 
 
 class OfferRentSerializer(serializers.Serializer[Any]):
@@ -32,7 +31,7 @@ class OfferRentSerializer(serializers.Serializer[Any]):
 
 
 class OfferAcceptanceSerializer(serializers.Serializer[Any]):
-    instalments = serializers.IntegerField(min_value=1, max_value=12)
+    instalments = serializers.IntegerField(min_value=1, max_value=MAX_INSTALMENTS)
     expected_annual_rent = FilsField(help_text="The offered rent that the resident saw.")
 
 
@@ -123,7 +122,7 @@ class RenewalOptionsSerializer(serializers.Serializer[Any]):
 
 
 class ResidentStandingSerializer(serializers.Serializer[Lease]):
-    """What staff weigh before they offer or approve another year."""
+    """The resident's overdue amount and expired documents."""
 
     resident = PersonSerializer(source="user", read_only=True)
     overdue_amount = serializers.SerializerMethodField()

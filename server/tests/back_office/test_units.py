@@ -49,7 +49,7 @@ def test_stored_rent_is_shown_in_aed(browser, unit):
     ("field", "value", "message"),
     [
         ("annual_rent", "70k", "Enter an amount in AED, such as 1,250.50."),
-        ("annual_rent", "0", "Enter at least AED 100.00."),
+        ("annual_rent", "0", "Enter at least AED 1,000.00."),
         ("annual_rent", "", "This field is required."),
         ("max_instalments", 13, "Ensure this value is less than or equal to 12."),
         ("code", "b-1204", "This community already has a unit with this code."),

@@ -4,7 +4,7 @@ import pytest
 
 from dev.factories.homes import create_resident
 from dev.factories.news import add_attendees, create_event, create_notice
-from fareej.news.services.pushes import push_event_reminders, push_new_announcements
+from fareej.news.services.notifications import push_event_reminders, push_new_announcements
 from tests.helpers import ApiClient, get_push_titles, get_queued_pushes
 
 START = datetime.fromisoformat("2027-01-15T19:30+04:00")

@@ -7,7 +7,7 @@ import pytest
 from django.core.cache import cache
 from django.db import connection
 
-from fareej.news.services.pushes import push_new_announcements
+from fareej.news.services.notifications import push_new_announcements
 from fareej.notifications.expo_notifier import ExpoNotifier
 from fareej.notifications.services.delivery import deliver_pushes
 from tests.helpers import ApiClient

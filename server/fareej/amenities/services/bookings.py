@@ -10,8 +10,8 @@ from fareej.amenities.availability import SlotAvailability, SlotStatus
 from fareej.amenities.models import Amenity, Booking, BookingStatus
 from fareej.amenities.selectors import get_future_bookings
 from fareej.amenities.services.locks import lock_amenity
+from fareej.amenities.services.notifications import send_booking_hint
 from fareej.core.errors import ConflictError
-from fareej.core.hints import send_hint
 
 
 @transaction.atomic
@@ -23,14 +23,14 @@ def create_booking(*, user: User, amenity_id: UUID, start: datetime) -> Booking:
         return existing_booking
     slot = _find_slot(amenity, user, start)
     _check_bookable_date(amenity, user, slot)
-    _check_available(amenity, slot)
+    _check_slot_available(amenity, slot)
     if availability.has_reached_booking_limit(amenity, user):
         raise ConflictError(
             "booking_limit",
             f"You can hold {availability.MAX_FUTURE_BOOKINGS} upcoming bookings for each amenity. "
             "Cancel one, or book again once it has started.",
         )
-    _send_booking_hint(user.id, amenity.community_id)
+    send_booking_hint(user.id, amenity.community_id)
     return Booking.objects.create(amenity=amenity, user=user, start=slot.start, end=slot.end)
 
 
@@ -47,7 +47,7 @@ def cancel_booking(*, booking_id: UUID) -> None:
         )
     booking.status = BookingStatus.CANCELLED
     booking.save(update_fields=["status"])
-    _send_booking_hint(booking.user_id, amenity.community_id)
+    send_booking_hint(booking.user_id, amenity.community_id)
 
 
 @transaction.atomic
@@ -58,7 +58,7 @@ def cancel_future_bookings(*, user: User, community_id: UUID) -> None:
     locked_amenities = list(amenities.select_for_update(no_key=True))
     bookings = get_future_bookings(user).filter(amenity__in=locked_amenities)
     bookings.update(status=BookingStatus.CANCELLED)
-    _send_booking_hint(user.id, community_id)
+    send_booking_hint(user.id, community_id)
 
 
 def _find_slot(amenity: Amenity, user: User, start: datetime) -> SlotAvailability:
@@ -80,15 +80,10 @@ def _check_bookable_date(amenity: Amenity, user: User, slot: SlotAvailability) -
         raise ConflictError("outside_tenancy", "Choose a day within your tenancy.")
 
 
-def _check_available(amenity: Amenity, slot: SlotAvailability) -> None:
+def _check_slot_available(amenity: Amenity, slot: SlotAvailability) -> None:
     if slot.status == SlotStatus.BOOKED:
         raise ConflictError("already_booked", "You already have a booking at this time.")
     if slot.status == SlotStatus.CLOSED:
         raise ConflictError("slot_closed", f"{amenity.name} is closed then. Choose another time.")
     if slot.status == SlotStatus.FULL:
         raise ConflictError("slot_full", "Sorry, that slot is now full. Choose another time.")
-
-
-def _send_booking_hint(user_id: UUID, community_id: UUID) -> None:
-    # The whole audience is not hinted: each booking would make every open app refetch.
-    send_hint("amenities", user_ids=[user_id], staff_of=[community_id])

@@ -7,7 +7,8 @@ from django.utils import timezone
 from fareej.accounts.models import User
 from fareej.amenities.models import Amenity, BookingStatus, Closure
 from fareej.amenities.selectors import get_overlapping_bookings
-from fareej.amenities.services.locks import lock_amenity, send_amenity_hint
+from fareej.amenities.services.locks import lock_amenity
+from fareej.amenities.services.notifications import send_amenity_hint
 from fareej.core.errors import InvalidInputError
 from fareej.core.formatting import format_date_time
 from fareej.decisions.models import DecisionAction

@@ -7,7 +7,8 @@ from django.utils import timezone
 
 from fareej.accounts.models import User
 from fareej.amenities.models import Amenity
-from fareej.amenities.services.locks import lock_amenity, send_amenity_hint
+from fareej.amenities.services.locks import lock_amenity
+from fareej.amenities.services.notifications import send_amenity_hint
 from fareej.amenities.slots import Schedule, Slot, build_session_slots
 from fareej.communities.models import Community
 from fareej.core.errors import InvalidInputError

@@ -81,11 +81,11 @@ class AmenityAdmin(BaseAdmin[Amenity]):
         if change:
             editing.update_amenity(staff=administrator, amenity_id=obj.id, details=details)
             return
-        created = editing.create_amenity(
+        created_amenity = editing.create_amenity(
             staff=administrator, community=obj.community, details=details
         )
         # Django's confirmation and history link to `obj`.
-        obj.id = created.id
+        obj.id = created_amenity.id
 
     def delete_model(self, request: HttpRequest, obj: Amenity) -> None:
         super().delete_model(request, obj)

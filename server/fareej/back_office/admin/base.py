@@ -60,11 +60,11 @@ class ReadOnlyAdmin(BaseAdmin[ModelType]):
 
     def get_urls(self) -> list[URLPattern]:
         prefix = f"{self.opts.app_label}_{self.opts.model_name}"
-        protect = self.admin_site.admin_view
-        urls = [path("", protect(self.changelist_view), name=f"{prefix}_changelist")]
+        require_administrator = self.admin_site.admin_view
+        urls = [path("", require_administrator(self.changelist_view), name=f"{prefix}_changelist")]
         if self.record_view:
             view = self.record_view.as_view(model_admin=self)
-            urls.append(path("<uuid:id>/", protect(view), name=f"{prefix}_change"))
+            urls.append(path("<uuid:id>/", require_administrator(view), name=f"{prefix}_change"))
         return urls
 
     def has_add_permission(self, request: HttpRequest) -> bool:

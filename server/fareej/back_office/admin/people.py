@@ -10,7 +10,6 @@ from django.urls import URLPattern, path
 from fareej.accounts.models import Role, User
 from fareej.back_office.admin.base import ReadOnlyAdmin, get_administrator
 from fareej.back_office.admin.service_view import ServiceView
-from fareej.back_office.admin.units import MIN_ANNUAL_RENT
 from fareej.back_office.fields import AmountField, DateInput
 from fareej.back_office.selectors import get_app_users
 from fareej.back_office.services.staff import set_staff_access
@@ -20,6 +19,7 @@ from fareej.core.formatting import format_date
 from fareej.core.parsing import parse_mobile
 from fareej.leases.models import UNIT_HOLDING_STATUSES, Lease
 from fareej.leases.services.tenancies import register_existing_tenancy
+from fareej.leases.terms import MAX_INSTALMENTS, MIN_ANNUAL_RENT
 
 
 def describe_person(user: User) -> dict[str, str]:
@@ -79,11 +79,11 @@ class ExistingTenancyForm(forms.Form):
     )
     annual_rent = AmountField(label="Annual rent (AED)", min_fils=MIN_ANNUAL_RENT)
     deposit_amount = AmountField(label="Deposit held (AED)", min_fils=0)
-    instalments = forms.IntegerField(min_value=1, max_value=12)
+    instalments = forms.IntegerField(min_value=1, max_value=MAX_INSTALMENTS)
     paid_instalment_count = forms.IntegerField(
         label="Instalments paid",
         min_value=0,
-        max_value=12,
+        max_value=MAX_INSTALMENTS,
         help_text="The tenant pays the rest in the app.",
     )
 

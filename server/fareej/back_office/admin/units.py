@@ -12,11 +12,10 @@ from fareej.back_office.services import units
 from fareej.back_office.site import site
 from fareej.communities.models import Unit
 from fareej.core.formatting import format_amount
+from fareej.leases.terms import MAX_INSTALMENTS, MIN_ANNUAL_RENT
 from fareej.media.models import MediaContext
 
 MAX_PHOTO_COUNT = 12
-# The deposit and each of 12 instalments must exceed the payment provider's minimum of AED 2.
-MIN_ANNUAL_RENT = 100_00
 
 
 class UnitForm(UploadingForm[Unit]):
@@ -28,7 +27,7 @@ class UnitForm(UploadingForm[Unit]):
         help_text="For new applications. A lease keeps the rent that was agreed.",
     )
     max_instalments = forms.IntegerField(
-        label="Most instalments", min_value=1, max_value=12, initial=4
+        label="Most instalments", min_value=1, max_value=MAX_INSTALMENTS, initial=4
     )
     photo_keys = photos.PhotoOrderField(label="Photos")
     new_photos = photos.PhotoUploadsField(

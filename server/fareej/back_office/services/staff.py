@@ -10,7 +10,7 @@ from fareej.core.hints import send_hint
 from fareej.decisions.models import DecisionAction
 from fareej.decisions.services import record_decision
 from fareej.leases.models import OPEN_STATUSES, LeaseStatus
-from fareej.payments.models import UNPAID_STATUSES, Charge
+from fareej.payments.selectors import get_unpaid_charges
 from fareej.tickets.services.staff import unassign_tickets
 
 
@@ -42,8 +42,7 @@ def set_staff_access(
 
 def _check_can_be_staff(user: User) -> None:
     has_open_lease = user.leases.filter(status__in=OPEN_STATUSES).exists()
-    unpaid_charges = Charge.objects.filter(lease__user=user, status__in=UNPAID_STATUSES)
-    if has_open_lease or unpaid_charges.exists():
+    if has_open_lease or get_unpaid_charges(user).exists():
         raise ConflictError(
             "customer_account",
             f"Staff accounts don't rent, and {user} has an open lease or an unpaid charge. "

@@ -9,7 +9,8 @@ from fareej.documents.models import IDENTITY_TYPES, Document
 from fareej.enquiries.selectors import get_own_enquiries
 from fareej.news.models import Announcement
 from fareej.news.selectors import count_unread_announcements, get_feed
-from fareej.payments.models import UNPAID_STATUSES, Charge, ChargeStatus
+from fareej.payments.models import Charge, ChargeStatus
+from fareej.payments.selectors import get_unpaid_charges
 from fareej.tickets.models import Ticket
 from fareej.tickets.selectors import get_open_tickets
 
@@ -37,9 +38,7 @@ class Home:
 
 def get_home(user: User) -> Home:
     today = timezone.localdate()
-    due_charges = Charge.objects.filter(
-        lease__user=user, status__in=UNPAID_STATUSES, due_date__lte=today + DUE_PERIOD
-    )
+    due_charges = get_unpaid_charges(user).filter(due_date__lte=today + DUE_PERIOD)
     return Home(
         lease_cards=get_lease_cards(user),
         due_charges=list(due_charges.select_related("lease").order_by("due_date", "kind", "id")),

@@ -17,6 +17,7 @@ from fareej.leases.models import (
     MoveType,
 )
 from fareej.leases.selectors import get_own_leases
+from fareej.renewals.selectors import get_offer
 from fareej.renewals.windows import get_renewal_window_start_date
 
 CANCELLATION_NOTICE_PERIOD = timedelta(days=7)
@@ -52,10 +53,10 @@ def get_lease_cards(user: User) -> list[LeaseCard]:
         LeaseCard(lease, _find_move_request(lease, moves), _get_renewal_stage(lease, leases))
         for lease in leases
     ]
-    return [card for card in cards if _is_shown(card, leases)]
+    return [card for card in cards if _is_card_shown(card, leases)]
 
 
-def _is_shown(card: LeaseCard, leases: list[Lease]) -> bool:
+def _is_card_shown(card: LeaseCard, leases: list[Lease]) -> bool:
     lease, move = card.lease, card.move_request
     if lease.status in UNIT_HOLDING_STATUSES:
         return True
@@ -95,9 +96,10 @@ def _get_renewal_stage(lease: Lease, leases: list[Lease]) -> RenewalStage | None
         return RenewalStage.APPROVED if renewal.approved_at else RenewalStage.IN_REVIEW
     if timezone.localdate() < get_renewal_window_start_date(lease.end_date):
         return None
-    if not hasattr(lease, "renewal_offer"):
+    offer = get_offer(lease)
+    if offer is None:
         return RenewalStage.AWAITING_OFFER
-    if lease.renewal_offer.declined_at:
+    if offer.declined_at:
         return RenewalStage.DECLINED
     if renewal and renewal.status == LeaseStatus.REJECTED:
         return RenewalStage.REJECTED

@@ -19,6 +19,7 @@ from fareej.leases.models import (
     MoveRequest,
     MoveType,
 )
+from fareej.leases.selectors import get_pending_renewals
 from fareej.renewals.windows import OFFER_WINDOW
 
 
@@ -107,9 +108,7 @@ def _build_renewal_source(leases: QuerySet[Lease]) -> QueueSource:
 
 
 def _build_expired_lease_source(leases: QuerySet[Lease], today: date) -> QueueSource:
-    renewals = Lease.objects.filter(
-        previous_lease=OuterRef("pk"), status=LeaseStatus.RENEWAL_PENDING
-    )
+    renewals = get_pending_renewals(OuterRef("pk"))
     return QueueSource(
         leases.filter(~Exists(renewals), status=LeaseStatus.ACTIVE, end_date__lt=today),
         {"waiting_since": _shift_end_date(timedelta(days=1)), "date": F("end_date")},

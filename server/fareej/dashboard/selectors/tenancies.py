@@ -15,11 +15,11 @@ from fareej.leases.models import (
     OPEN_MOVE_STATUSES,
     OPEN_STATUSES,
     Lease,
-    LeaseStatus,
     MoveRequest,
     MoveType,
 )
-from fareej.leases.selectors import get_staff_leases
+from fareej.leases.selectors import get_pending_renewals, get_staff_leases
+from fareej.renewals.selectors import get_offer
 from fareej.renewals.windows import get_offer_window_start_date
 
 MOBILE_PATTERN = re.compile(r"\+?[\d\s().-]+")
@@ -59,9 +59,7 @@ def search_tenancies(staff: User, text: str) -> QuerySet[Lease]:
 
 
 def get_tenancy(staff: User, lease_id: UUID) -> Tenancy:
-    pending_renewals = Lease.objects.filter(
-        previous_lease=OuterRef("pk"), status=LeaseStatus.RENEWAL_PENDING
-    )
+    pending_renewals = get_pending_renewals(OuterRef("pk"))
     lease = (
         get_staff_leases(staff)
         .annotate(pending_renewal_id=Subquery(pending_renewals.values("id")))
@@ -117,7 +115,7 @@ def _get_history(
         **{charge.id: charge.title for charge in lease.charges.all()},
         **dict.fromkeys(lease.refunds.values_list("id", flat=True), "Refund"),
     }
-    if hasattr(lease, "renewal_offer"):
-        titles[lease.renewal_offer.id] = "Renewal offer"
+    if offer := get_offer(lease):
+        titles[offer.id] = "Renewal offer"
     decisions = get_decisions(titles).reverse()
     return [HistoryEntry(titles[decision.subject_id], decision) for decision in decisions]

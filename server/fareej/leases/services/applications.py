@@ -18,8 +18,9 @@ from fareej.leases.selectors import (
     get_start_window,
     is_deposit_paid,
 )
-from fareej.leases.services.locks import lock_lease, lock_unit, send_lease_hint
-from fareej.leases.services.transitions import cancel_lease, set_unit_status
+from fareej.leases.services.locks import lock_lease, lock_unit
+from fareej.leases.services.notifications import send_lease_hint
+from fareej.leases.services.transitions import cancel_lease, mark_lease_cancelled, set_unit_status
 from fareej.leases.terms import calculate_deposit, calculate_end_date
 
 
@@ -44,13 +45,12 @@ def submit_application(
     """Reserve the unit for `user`. A repeat of the same application returns the first."""
     lock_user(user.id)
     unit = lock_unit(unit_id)
-    if existing := get_open_application(user):
-        existing_terms = (existing.unit_id, existing.start_date, existing.instalments)
-        if existing_terms == (unit_id, start_date, instalments) and existing.occupants == occupants:
-            return existing
+    if open_lease := get_open_application(user):
+        if _get_terms(open_lease) == (unit_id, start_date, instalments, occupants):
+            return open_lease
         raise ConflictError(
             "application_open",
-            f"You've already applied for {existing.unit.code}. "
+            f"You've already applied for {open_lease.unit.code}. "
             "You can have one application at a time.",
         )
     if not unit.is_available:
@@ -101,8 +101,10 @@ def dismiss_rejection(*, lease_id: UUID) -> Lease:
         return lease
     if lease.status != LeaseStatus.REJECTED:
         raise ConflictError("not_rejected", "Only a rejected application can be dismissed.")
-    lease.status = LeaseStatus.CANCELLED
-    lease.cancelled_at = timezone.now()
-    lease.save(update_fields=["status", "cancelled_at"])
+    mark_lease_cancelled(lease)
     send_lease_hint(lease)
     return lease
+
+
+def _get_terms(lease: Lease) -> tuple[UUID, date, int, int]:
+    return lease.unit_id, lease.start_date, lease.instalments, lease.occupants

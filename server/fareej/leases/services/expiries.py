@@ -1,4 +1,4 @@
-"""Periodic scans that close applications whose time has run out."""
+"""Periodic scans that close applications after their deadline."""
 
 from datetime import timedelta
 

@@ -1,8 +1,7 @@
 from uuid import UUID
 
 from fareej.communities.models import Unit
-from fareej.core.hints import send_hint
-from fareej.leases.models import Lease
+from fareej.leases.models import Lease, MoveRequest
 
 
 def lock_unit(unit_id: UUID) -> Unit:
@@ -17,5 +16,7 @@ def lock_lease(lease_id: UUID) -> Lease:
     return lease
 
 
-def send_lease_hint(lease: Lease) -> None:
-    send_hint("leases", user_ids=[lease.user_id], staff_of=[lease.community_id])
+def lock_move_request(move_request_id: UUID) -> MoveRequest:
+    """Lock the request's lease, which guards every write to its move requests."""
+    lease_id = MoveRequest.objects.values_list("lease_id", flat=True).get(id=move_request_id)
+    return lock_lease(lease_id).move_requests.get(id=move_request_id)

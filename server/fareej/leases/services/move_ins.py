@@ -19,23 +19,27 @@ from fareej.leases.models import (
     MoveType,
 )
 from fareej.leases.selectors import get_key_collection_window, is_deposit_paid
-from fareej.leases.services.locks import lock_lease, send_lease_hint
-from fareej.leases.services.notifications import notify_lease_decision
-from fareej.leases.services.transitions import activate_lease
+from fareej.leases.services.locks import lock_lease, lock_move_request
+from fareej.leases.services.notifications import notify_lease_decision, send_lease_hint
+from fareej.leases.services.transitions import (
+    activate_lease,
+    complete_move_request,
+    reject_move_request,
+)
 
 
 @transaction.atomic
 def submit_move_in(*, lease_id: UUID, requested_date: date) -> MoveRequest:
-    """Ask for the keys on `requested_date`. A repeat of the same request returns the first."""
+    """Request key collection on `requested_date`. A repeated request returns the first."""
     lease = lock_lease(lease_id)
     if lease.status != LeaseStatus.APPROVED:
         raise ConflictError(
             "move_in_unavailable",
             "You can plan a move-in only between approval and collecting your keys.",
         )
-    if existing := lease.move_requests.filter(status__in=OPEN_MOVE_STATUSES).first():
-        if existing.requested_date == requested_date:
-            return existing
+    if open_move_in := lease.move_requests.filter(status__in=OPEN_MOVE_STATUSES).first():
+        if open_move_in.requested_date == requested_date:
+            return open_move_in
         raise ConflictError(
             "move_in_open", "You've already asked for a date. Send an enquiry to change it."
         )
@@ -56,7 +60,7 @@ def schedule_move_in(*, staff: User, move_request_id: UUID, scheduled_date: date
         move_in.lease,
         title="Your move-in is booked",
         body=f"Collect the keys to {move_in.lease.unit.code} on {format_date(scheduled_date)}.",
-        route=_get_route(move_in),
+        route=move_in.lease.move_in_route,
     )
 
 
@@ -64,15 +68,13 @@ def schedule_move_in(*, staff: User, move_request_id: UUID, scheduled_date: date
 def reject_move_in(*, staff: User, move_request_id: UUID, reason: str) -> None:
     """Reject a submitted or scheduled request. The tenant can then submit another."""
     move_in = _lock_move_in(move_request_id, expected_statuses=OPEN_MOVE_STATUSES)
-    move_in.status = MoveStatus.REJECTED
-    move_in.reject_reason = reason
-    move_in.save(update_fields=["status", "reject_reason"])
+    reject_move_request(move_in, reason=reason)
     record_decision(subject=move_in, staff=staff, action=DecisionAction.REJECTED, reason=reason)
     notify_lease_decision(
         move_in.lease,
         title="Please plan your move-in again",
         body=reason,
-        route=_get_route(move_in),
+        route=move_in.lease.move_in_route,
     )
 
 
@@ -95,9 +97,7 @@ def hand_over_keys(*, staff: User, move_request_id: UUID, is_early_confirmed: bo
             f"This lease starts on {format_date(lease.start_date)}. "
             "Confirm that you're handing over the keys early.",
         )
-    move_in.status = MoveStatus.COMPLETED
-    move_in.completed_at = timezone.now()
-    move_in.save(update_fields=["status", "completed_at"])
+    complete_move_request(move_in)
     activate_lease(lease, tenant=tenant)
     record_decision(subject=move_in, staff=staff, action=DecisionAction.COMPLETED)
     notify_lease_decision(
@@ -108,9 +108,7 @@ def hand_over_keys(*, staff: User, move_request_id: UUID, is_early_confirmed: bo
 
 
 def _lock_move_in(move_request_id: UUID, *, expected_statuses: list[MoveStatus]) -> MoveRequest:
-    """Lock the request's lease, which guards every write to its move requests."""
-    lease = lock_lease(MoveRequest.objects.get(id=move_request_id).lease_id)
-    move_in = lease.move_requests.get(id=move_request_id)
+    move_in = lock_move_request(move_request_id)
     if move_in.status == MoveStatus.WITHDRAWN:
         raise ConflictError("already_decided", "The lease for this move-in was cancelled.")
     if move_in.status not in expected_statuses:
@@ -126,7 +124,3 @@ def _validate_key_date(lease: Lease, key_date: date, *, field: str) -> None:
         raise InvalidInputError(
             field, f"Choose a date from today to {format_date(window.latest_date)}."
         )
-
-
-def _get_route(move_in: MoveRequest) -> str:
-    return f"/leases/{move_in.lease_id}/move-in"

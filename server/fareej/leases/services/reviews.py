@@ -17,7 +17,7 @@ from fareej.leases.models import Lease, LeaseStatus
 from fareej.leases.selectors import is_deposit_paid
 from fareej.leases.services.locks import lock_lease
 from fareej.leases.services.notifications import notify_lease_decision
-from fareej.leases.services.transitions import cancel_lease, set_unit_status
+from fareej.leases.services.transitions import cancel_lease, mark_lease_rejected, set_unit_status
 from fareej.payments.services.ledger import create_deposit_charge, create_rent_charges
 
 DEPOSIT_PERIOD = timedelta(days=7)
@@ -45,10 +45,7 @@ def approve_application(*, staff: User, lease_id: UUID) -> None:
 @transaction.atomic
 def reject_application(*, staff: User, lease_id: UUID, reason: str) -> None:
     lease = _lock_undecided_application(lease_id)
-    lease.status = LeaseStatus.REJECTED
-    lease.rejected_at = timezone.now()
-    lease.reject_reason = reason
-    lease.save(update_fields=["status", "rejected_at", "reject_reason"])
+    mark_lease_rejected(lease, reason=reason)
     set_unit_status(lease.unit, UnitStatus.AVAILABLE)
     record_decision(subject=lease, staff=staff, action=DecisionAction.REJECTED, reason=reason)
     notify_lease_decision(

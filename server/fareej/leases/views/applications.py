@@ -9,13 +9,12 @@ from fareej.core.permissions import IsCustomer, IsStaff
 from fareej.core.requests import get_user, parse_body
 from fareej.core.serializers import ReasonSerializer
 from fareej.decisions.selectors import get_decisions
+from fareej.documents.selectors import get_review_documents
 from fareej.leases import selectors
 from fareej.leases.models import Lease
 from fareej.leases.renting_serializers import NewApplicationSerializer, StaffApplicationSerializer
-from fareej.leases.review_selectors import get_review_documents
 from fareej.leases.serializers import LeaseSerializer
 from fareej.leases.services import applications, reviews
-from fareej.leases.terms import build_schedule
 
 
 class ApplicationViewSet(GenericViewSet[Lease]):
@@ -62,11 +61,7 @@ class StaffApplicationViewSet(GenericViewSet[Lease]):
         application = {
             "lease": lease,
             "applicant": lease.user,
-            "schedule": build_schedule(
-                start_date=lease.start_date,
-                annual_rent=lease.annual_rent,
-                instalment_count=lease.instalments,
-            ),
+            "schedule": lease.planned_instalments,
             "deposit": selectors.get_deposit(lease),
             "documents": get_review_documents(lease),
             "decisions": get_decisions([lease.id]),

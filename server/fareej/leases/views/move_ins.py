@@ -12,10 +12,10 @@ from fareej.core.permissions import IsCustomer, IsStaff
 from fareej.core.requests import get_user, parse_body
 from fareej.core.serializers import ReasonSerializer
 from fareej.decisions.selectors import get_decisions
+from fareej.documents.selectors import get_review_documents
 from fareej.leases import renting_serializers as serializers
 from fareej.leases import selectors
 from fareej.leases.models import MoveRequest
-from fareej.leases.review_selectors import get_review_documents
 from fareej.leases.serializers import MoveRequestSerializer
 from fareej.leases.services import move_ins
 

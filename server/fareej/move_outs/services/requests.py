@@ -8,7 +8,9 @@ from django.db import transaction
 from fareej.core.errors import ConflictError, InvalidInputError
 from fareej.core.formatting import format_date
 from fareej.leases.models import Lease, LeaseStatus, MoveRequest, MoveStatus, MoveType
-from fareej.leases.services.locks import lock_lease, send_lease_hint
+from fareej.leases.selectors import get_pending_renewals
+from fareej.leases.services.locks import lock_lease
+from fareej.leases.services.notifications import send_lease_hint
 from fareej.move_outs.selectors import get_open_move_out
 from fareej.move_outs.windows import get_earliest_move_out_date
 
@@ -42,7 +44,7 @@ def check_move_out_allowed(lease: Lease) -> None:
         raise ConflictError("lease_not_active", "A move-out needs an active lease.")
     if get_open_move_out(lease) is not None:
         raise ConflictError("move_out_open", "This lease already has a move-out in progress.")
-    if lease.renewals.filter(status=LeaseStatus.RENEWAL_PENDING).exists():
+    if get_pending_renewals(lease).exists():
         raise ConflictError(
             "renewal_pending", "This lease is being renewed, so it can't have a move-out too."
         )

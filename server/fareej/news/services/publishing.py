@@ -8,11 +8,10 @@ from django.utils import timezone
 from fareej.accounts.models import User
 from fareej.communities.models import Community
 from fareej.core.errors import ConflictError, InvalidInputError
-from fareej.core.hints import send_hint
 from fareej.media.models import MediaContext
 from fareej.media.services import detach_files, replace_file
 from fareej.news.models import Announcement, AnnouncementKind
-from fareej.news.services import pushes
+from fareej.news.services import notifications
 from fareej.news.services.locks import lock_announcement
 
 DEFAULT_EVENT_DURATION = timedelta(hours=1)
@@ -45,19 +44,20 @@ def update_announcement(
     *, staff: User, announcement_id: UUID, content: AnnouncementContent
 ) -> None:
     announcement = lock_announcement(announcement_id)
-    previous_logistics = _get_logistics(announcement)
+    previous_time_and_venue = _get_time_and_venue(announcement)
     announcement.revision += 1
     _save_content(announcement, staff, content)
-    if _get_logistics(announcement) != previous_logistics and _is_upcoming_event(announcement):
-        pushes.push_event_change(announcement)
+    is_rescheduled = _get_time_and_venue(announcement) != previous_time_and_venue
+    if is_rescheduled and _is_upcoming_event(announcement):
+        notifications.push_event_change(announcement)
 
 
 @transaction.atomic
-def set_pinned(*, announcement_id: UUID, is_pinned: bool) -> None:
+def pin_announcement(*, announcement_id: UUID, is_pinned: bool) -> None:
     announcement = lock_announcement(announcement_id)
     announcement.is_pinned = is_pinned
     announcement.save(update_fields=["is_pinned"])
-    _send_feed_hint(announcement)
+    notifications.send_feed_hint(announcement)
 
 
 @transaction.atomic
@@ -72,18 +72,18 @@ def cancel_event(*, announcement_id: UUID) -> None:
     event.is_push_pending = False
     event.revision += 1
     event.save()
-    pushes.push_event_cancellation(event, route=event.route)
-    _send_feed_hint(event)
+    notifications.push_event_cancellation(event, route=event.route)
+    notifications.send_feed_hint(event)
 
 
 @transaction.atomic
 def delete_announcement(*, announcement_id: UUID) -> None:
     announcement = lock_announcement(announcement_id)
     if _is_upcoming_event(announcement):
-        pushes.push_event_cancellation(announcement, route="/news")
+        notifications.push_event_cancellation(announcement, route="/news")
     if announcement.cover_key:
         detach_files([announcement.cover_key])
-    _send_feed_hint(announcement)
+    notifications.send_feed_hint(announcement)
     announcement.delete()
 
 
@@ -103,7 +103,7 @@ def _save_content(announcement: Announcement, staff: User, content: Announcement
     for field, value in asdict(content).items():
         setattr(announcement, field, value)
     announcement.save()
-    _send_feed_hint(announcement)
+    notifications.send_feed_hint(announcement)
 
 
 def _validate_event(event: Announcement, content: AnnouncementContent) -> AnnouncementContent:
@@ -125,15 +125,10 @@ def _validate_event(event: Announcement, content: AnnouncementContent) -> Announ
     return replace(content, event_end=end)
 
 
-def _get_logistics(event: Announcement) -> tuple[datetime | None, datetime | None, str]:
+def _get_time_and_venue(event: Announcement) -> tuple[datetime | None, datetime | None, str]:
     return event.event_start, event.event_end, event.venue
 
 
 def _is_upcoming_event(announcement: Announcement) -> bool:
     end = announcement.event_end
     return end is not None and end > timezone.now() and not announcement.is_cancelled
-
-
-def _send_feed_hint(announcement: Announcement) -> None:
-    community_ids = [announcement.community_id]
-    send_hint("announcements", staff_of=community_ids, audience_of=community_ids)

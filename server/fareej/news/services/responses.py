@@ -13,7 +13,7 @@ from fareej.news.services.locks import lock_announcement
 
 
 @transaction.atomic
-def mark_read(*, user: User, announcement_id: UUID) -> None:
+def mark_announcement_read(*, user: User, announcement_id: UUID) -> None:
     receipt = ReadReceipt(announcement=lock_announcement(announcement_id), user=user)
     ReadReceipt.objects.bulk_create([receipt], ignore_conflicts=True)
 
@@ -23,7 +23,7 @@ def create_rsvp(*, user: User, announcement_id: UUID) -> None:
     event = lock_announcement(announcement_id)
     if event.rsvps.filter(user=user).exists():
         return
-    _check_not_started(event)
+    _check_event_not_started(event)
     if event.is_cancelled:
         raise ConflictError("event_cancelled", "This event has been cancelled.")
     if event.remaining_capacity == 0:
@@ -35,7 +35,7 @@ def create_rsvp(*, user: User, announcement_id: UUID) -> None:
 @transaction.atomic
 def withdraw_rsvp(*, user: User, announcement_id: UUID) -> None:
     event = lock_announcement(announcement_id)
-    _check_not_started(event)
+    _check_event_not_started(event)
     _delete_rsvp(event, user)
 
 
@@ -51,7 +51,7 @@ def withdraw_future_rsvps(*, user: User, community_id: UUID) -> None:
         _delete_rsvp(event, user)
 
 
-def _check_not_started(event: Announcement) -> None:
+def _check_event_not_started(event: Announcement) -> None:
     if event.event_start is None:
         raise ConflictError("not_an_event", "This post isn't an event.")
     if event.event_start <= timezone.now():

@@ -31,8 +31,10 @@ class FeedViewSet(ReadOnlyModelViewSet[Announcement]):
 
     @extend_schema(operation_id="markAnnouncementRead", request=None, responses={204: None})
     @action(["put"], detail=True, url_path="read")
-    def mark_read(self, request: Request, pk: str) -> Response:
-        responses.mark_read(user=get_user(request), announcement_id=self.get_object().id)
+    def mark_announcement_read(self, request: Request, pk: str) -> Response:
+        responses.mark_announcement_read(
+            user=get_user(request), announcement_id=self.get_object().id
+        )
         return Response(status=204)
 
     @extend_schema(operation_id="createRsvp", request=None)

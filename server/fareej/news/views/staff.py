@@ -75,8 +75,8 @@ class StaffAnnouncementViewSet(ReadOnlyModelViewSet[Announcement]):
 
     @extend_schema(operation_id="pinAnnouncement", request=serializers.PinSerializer)
     @action(["put"], detail=True, url_path="pin")
-    def set_pinned(self, request: Request, pk: str) -> Response:
-        publishing.set_pinned(
+    def pin_announcement(self, request: Request, pk: str) -> Response:
+        publishing.pin_announcement(
             announcement_id=self.get_object().id, **parse_body(request, serializers.PinSerializer)
         )
         return self.retrieve(request)

@@ -53,7 +53,7 @@ def deliver_mail() -> None:
         except OSError as error:
             logger.warning("Mail %s failed with %s", notification.id, type(error).__name__)
             return
-        _mark_sent(notifications)
+        _mark_notifications_sent(notifications)
 
 
 def read_push_receipts() -> None:
@@ -109,7 +109,7 @@ def _send_pushes(notifier: Notifier, notifications: list[Notification]) -> None:
             dead_tokens.append(message.token)
         elif result.receipt_id:
             receipts.append(PendingReceipt(receipt_id=result.receipt_id, token=message.token))
-    _mark_sent([row for row in notifications if row.id not in retried_ids])
+    _mark_notifications_sent([row for row in notifications if row.id not in retried_ids])
     remove_push_tokens(dead_tokens)
     PendingReceipt.objects.bulk_create(receipts)
 
@@ -120,6 +120,6 @@ def _send_mail(notification: Notification) -> None:
         send_mail(subject, notification.body, None, [notification.user.email])
 
 
-def _mark_sent(notifications: list[Notification]) -> None:
+def _mark_notifications_sent(notifications: list[Notification]) -> None:
     ids = [notification.id for notification in notifications]
     Notification.objects.filter(id__in=ids).update(next_attempt_at=None)

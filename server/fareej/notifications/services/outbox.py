@@ -17,6 +17,11 @@ def queue_mail(user_id: UUID, *, subject: str, body: str, dedupe_key: str = "") 
     _queue_notifications(Channel.MAIL, [user_id], subject, body, "", dedupe_key)
 
 
+def queue_push_and_mail(user_id: UUID, *, title: str, body: str, route: str) -> None:
+    queue_push([user_id], title=title, body=body, route=route)
+    queue_mail(user_id, subject=title, body=body)
+
+
 def _queue_notifications(
     channel: Channel, user_ids: Iterable[UUID], title: str, body: str, route: str, dedupe_key: str
 ) -> None:

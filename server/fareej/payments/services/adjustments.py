@@ -17,7 +17,7 @@ from fareej.payments.models import Charge, ChargeKind, ChargeStatus
 from fareej.payments.provider import MIN_PAYMENT_AMOUNT
 from fareej.payments.services import ledger
 from fareej.payments.services.locks import lock_charge
-from fareej.payments.services.notices import describe_charge, push_about_charge
+from fareej.payments.services.notifications import describe_charge, push_about_charge
 
 FEE_LEASE_STATUSES = [LeaseStatus.APPROVED, LeaseStatus.ACTIVE, LeaseStatus.ENDED]
 MAX_FEE_LEAD_TIME = timedelta(days=365)

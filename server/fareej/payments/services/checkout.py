@@ -25,8 +25,8 @@ from fareej.payments.provider import (
     get_payment_provider,
 )
 from fareej.payments.selectors import build_awaiting_deposit_condition
-from fareej.payments.services.ledger import send_charge_hint
 from fareej.payments.services.locks import lock_charge
+from fareej.payments.services.notifications import send_charge_hint
 
 logger = logging.getLogger(__name__)
 
@@ -34,7 +34,7 @@ logger = logging.getLogger(__name__)
 def start_payment(*, charge_id: UUID) -> PaymentSession:
     """Resume the charge's open provider payment, or create one."""
     charge = Charge.objects.select_related("lease__unit__community").get(id=charge_id)
-    _check_payable(charge)
+    _check_charge_payable(charge)
     provider = get_payment_provider()
     try:
         return _resume_payment(provider, charge) or _create_payment(provider, charge)
@@ -64,7 +64,7 @@ def cancel_obsolete_payments() -> None:
     for payment in payments:
         try:
             if provider.cancel_payment(payment.provider_ref):
-                _mark_cancelled(payment)
+                _mark_payment_cancelled(payment)
         except PaymentProviderError as error:
             logger.warning("Payment %s was not cancelled: %s", payment.id, error)
 
@@ -77,7 +77,7 @@ def _resume_payment(provider: PaymentProvider, charge: Charge) -> PaymentSession
     if session.status == "submitted":
         raise _build_in_progress_error()
     if session.status == "cancelled":
-        _mark_cancelled(payment)
+        _mark_payment_cancelled(payment)
         return None
     with transaction.atomic():
         _begin_attempt(lock_charge(charge.id))
@@ -114,7 +114,7 @@ def _save_payment(*, charge_id: UUID, provider_ref: str) -> None:
 
 def _begin_attempt(locked_charge: Charge) -> None:
     """Check the charge again, since it can change during the provider call."""
-    _check_payable(locked_charge)
+    _check_charge_payable(locked_charge)
     if locked_charge.failed_at:
         locked_charge.failure_message = ""
         locked_charge.failed_at = None
@@ -123,13 +123,13 @@ def _begin_attempt(locked_charge: Charge) -> None:
 
 
 @transaction.atomic
-def _mark_cancelled(payment: Payment) -> None:
+def _mark_payment_cancelled(payment: Payment) -> None:
     charge = lock_charge(payment.charge_id)
     open_payment = charge.payments.filter(id=payment.id, status__in=OPEN_PAYMENT_STATUSES)
     open_payment.update(status=PaymentStatus.CANCELLED)
 
 
-def _check_payable(charge: Charge) -> None:
+def _check_charge_payable(charge: Charge) -> None:
     if charge.status == ChargeStatus.PAID:
         raise ConflictError("already_paid", "This is already paid.")
     if charge.status == ChargeStatus.VOID:

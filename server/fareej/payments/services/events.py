@@ -4,7 +4,7 @@ import logging
 
 from django.db import transaction
 
-from fareej.leases.services.locks import send_lease_hint
+from fareej.leases.services.notifications import send_lease_hint
 from fareej.payments.models import (
     OPEN_PAYMENT_STATUSES,
     UNPAID_STATUSES,
@@ -16,8 +16,7 @@ from fareej.payments.models import (
     Receipt,
 )
 from fareej.payments.provider import CURRENCY, PaymentEvent
-from fareej.payments.services import notices
-from fareej.payments.services.ledger import send_charge_hint
+from fareej.payments.services import notifications
 from fareej.payments.services.locks import lock_charge
 
 logger = logging.getLogger(__name__)
@@ -43,13 +42,13 @@ def handle_payment_event(event: PaymentEvent) -> None:
     elif payment.status in OPEN_PAYMENT_STATUSES and not _is_superseded(payment, event):
         _apply_status_change(charge, payment, event)
     payment.events.create(provider_event_id=event.id, occurred_at=event.occurred_at)
-    send_charge_hint(charge.lease)
+    notifications.send_charge_hint(charge.lease)
     if charge.kind == ChargeKind.DEPOSIT:
         send_lease_hint(charge.lease)
 
 
 def _is_superseded(payment: Payment, event: PaymentEvent) -> bool:
-    """Event times are whole seconds. In a tie "processing" loses, so no charge is stuck in it."""
+    """Event times are whole seconds. On equal times "processing" counts as the earlier event."""
     if event.kind == "processing":
         return payment.events.filter(occurred_at__gte=event.occurred_at).exists()
     return payment.events.filter(occurred_at__gt=event.occurred_at).exists()
@@ -67,7 +66,7 @@ def _apply_success(charge: Charge, payment: Payment, event: PaymentEvent) -> Non
     if charge.status in UNPAID_STATUSES:
         charge.paid_at = event.occurred_at
         _set_charge_status(charge, ChargeStatus.PAID)
-        notices.send_receipt(Receipt.objects.create(charge=charge))
+        notifications.send_receipt(Receipt.objects.create(charge=charge))
     else:
         cause = "was cancelled" if charge.status == ChargeStatus.VOID else "was already paid"
         refund = charge.refunds.create(
@@ -75,7 +74,7 @@ def _apply_success(charge: Charge, payment: Payment, event: PaymentEvent) -> Non
             amount=payment.amount,
             reason=f"{charge.title} {cause} when the payment arrived.",
         )
-        notices.send_refund_promise(charge, refund)
+        notifications.send_refund_notice(charge, refund)
 
 
 def _flag_mismatch(charge: Charge, payment: Payment, event: PaymentEvent) -> None:
@@ -113,4 +112,4 @@ def _record_failure(charge: Charge, event: PaymentEvent, message: str) -> None:
     charge.failure_message = message
     charge.failed_at = event.occurred_at
     charge.save()
-    notices.send_failure(charge)
+    notifications.send_failure(charge)

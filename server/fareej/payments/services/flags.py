@@ -6,8 +6,8 @@ from fareej.accounts.models import User
 from fareej.decisions.models import DecisionAction
 from fareej.decisions.services import build_already_decided_error, record_decision
 from fareej.payments.models import Payment
-from fareej.payments.services.ledger import send_charge_hint
 from fareej.payments.services.locks import lock_charge
+from fareej.payments.services.notifications import send_charge_hint
 
 
 @transaction.atomic

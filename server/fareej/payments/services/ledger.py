@@ -5,10 +5,9 @@ from datetime import date, datetime, time
 from django.db.models import QuerySet
 from django.utils import timezone
 
-from fareej.core.hints import send_hint
 from fareej.leases.models import Lease
-from fareej.leases.terms import build_schedule
 from fareej.payments.models import UNPAID_STATUSES, Charge, ChargeKind, ChargeStatus
+from fareej.payments.services.notifications import send_charge_hint
 
 
 def create_deposit_charge(*, lease: Lease, due_date: date) -> Charge:
@@ -19,11 +18,6 @@ def create_deposit_charge(*, lease: Lease, due_date: date) -> Charge:
 
 
 def create_rent_charges(*, lease: Lease) -> list[Charge]:
-    schedule = build_schedule(
-        start_date=lease.start_date,
-        annual_rent=lease.annual_rent,
-        instalment_count=lease.instalments,
-    )
     send_charge_hint(lease)
     return Charge.objects.bulk_create(
         Charge(
@@ -33,7 +27,7 @@ def create_rent_charges(*, lease: Lease) -> list[Charge]:
             amount=instalment.amount,
             due_date=instalment.due_date,
         )
-        for index, instalment in enumerate(schedule)
+        for index, instalment in enumerate(lease.planned_instalments)
     )
 
 
@@ -63,7 +57,3 @@ def void_unpaid_charges(*, lease: Lease, charges: QuerySet[Charge], reason: str)
     """Void the unpaid `charges`. A periodic job cancels their open provider payments."""
     charges.filter(status__in=UNPAID_STATUSES).update(status=ChargeStatus.VOID, void_reason=reason)
     send_charge_hint(lease)
-
-
-def send_charge_hint(lease: Lease) -> None:
-    send_hint("charges", user_ids=[lease.user_id], staff_of=[lease.community_id])

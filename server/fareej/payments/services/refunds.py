@@ -6,10 +6,10 @@ from django.utils import timezone
 from fareej.accounts.models import User
 from fareej.decisions.models import DecisionAction
 from fareej.decisions.services import build_already_decided_error, record_decision
-from fareej.leases.services.locks import lock_lease, send_lease_hint
+from fareej.leases.services.locks import lock_lease
+from fareej.leases.services.notifications import send_lease_hint
 from fareej.payments.models import Refund
-from fareej.payments.services.ledger import send_charge_hint
-from fareej.payments.services.notices import send_refund_confirmation
+from fareej.payments.services.notifications import send_charge_hint, send_refund_confirmation
 
 
 @transaction.atomic

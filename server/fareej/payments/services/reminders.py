@@ -7,7 +7,7 @@ from django.utils import timezone
 
 from fareej.payments.models import Charge, ChargeStatus
 from fareej.payments.selectors import build_awaiting_deposit_condition
-from fareej.payments.services.notices import describe_charge, push_about_charge
+from fareej.payments.services.notifications import describe_charge, push_about_charge
 
 # Each reminder's number and its offset from the due date, latest first.
 REMINDER_OFFSETS = {3: timedelta(days=3), 2: timedelta(), 1: timedelta(days=-7)}
@@ -36,10 +36,10 @@ def send_due_reminders() -> None:
 
 @transaction.atomic
 def _send_reminder(charge_id: UUID, number: int) -> None:
-    unreminded = Charge.objects.filter(
+    remindable_charges = Charge.objects.filter(
         id=charge_id, status=ChargeStatus.DUE, reminder_number__lt=number
     )
-    if unreminded.update(reminder_number=number):
+    if remindable_charges.update(reminder_number=number):
         charge = Charge.objects.select_related("lease").get(id=charge_id)
         push_about_charge(charge, title=_build_title(charge.due_date), body=describe_charge(charge))
 

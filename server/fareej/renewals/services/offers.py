@@ -16,7 +16,7 @@ from fareej.leases.services.notifications import notify_lease_decision
 from fareej.notifications.services.outbox import queue_push
 from fareej.renewals.models import RenewalOffer
 from fareej.renewals.selectors import get_offer, get_unanswered_offers
-from fareej.renewals.services.checks import check_renewable
+from fareej.renewals.services.checks import check_lease_renewable
 from fareej.renewals.terms import calculate_next_term
 from fareej.renewals.windows import (
     RENEWAL_WINDOW,
@@ -34,7 +34,7 @@ def send_offer(*, staff: User, lease_id: UUID, annual_rent: int) -> None:
         raise build_already_decided_error(
             subject=existing_offer, undecided_message="This lease already has an offer."
         )
-    check_renewable(lease)
+    check_lease_renewable(lease)
     window_start_date = get_offer_window_start_date(lease.end_date)
     if timezone.localdate() < window_start_date:
         raise ConflictError(
@@ -49,7 +49,7 @@ def revise_offer(*, staff: User, lease_id: UUID, annual_rent: int) -> None:
     """Change the rent of an offer that is not accepted. A declined offer opens again."""
     lease = lock_lease(lease_id)
     offer = lease.renewal_offer
-    check_renewable(lease)
+    check_lease_renewable(lease)
     if annual_rent == offer.annual_rent:
         return
     offer.annual_rent = annual_rent
@@ -71,7 +71,7 @@ def push_renewal_reminders() -> None:
                 [lease.user_id],
                 title="You can now renew your lease",
                 body=f"Your lease at {lease.unit} ends on {format_date(lease.end_date)}.",
-                route=f"/leases/{lease.id}",
+                route=lease.route,
                 dedupe_key=f"renewal-window:{lease.id}",
             )
 
@@ -84,4 +84,4 @@ def _announce_offer(offer: RenewalOffer, *, staff: User, title: str) -> None:
         subject=offer, staff=staff, action=DecisionAction.CREATED, reason=f"Offer of {rent}"
     )
     body = f"Stay another year at {lease.unit} for {rent}, from {start_date}."
-    notify_lease_decision(lease, title=title, body=body, route=f"/leases/{lease.id}")
+    notify_lease_decision(lease, title=title, body=body, route=lease.route)

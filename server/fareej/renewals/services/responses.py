@@ -9,10 +9,13 @@ from fareej.core.errors import ConflictError, InvalidInputError
 from fareej.core.formatting import format_date
 from fareej.documents.selectors import get_expired_identity_types
 from fareej.leases.models import Lease, LeaseStatus
-from fareej.leases.services.locks import lock_lease, send_lease_hint
+from fareej.leases.selectors import get_pending_renewals
+from fareej.leases.services.locks import lock_lease
+from fareej.leases.services.notifications import send_lease_hint
+from fareej.leases.services.transitions import mark_lease_cancelled
 from fareej.renewals.models import RenewalOffer
-from fareej.renewals.selectors import get_offer, get_pending_renewal
-from fareej.renewals.services.checks import check_renewable
+from fareej.renewals.selectors import get_offer
+from fareej.renewals.services.checks import check_lease_renewable
 from fareej.renewals.services.rollover import activate_renewal
 from fareej.renewals.terms import calculate_next_term
 from fareej.renewals.windows import get_renewal_window_start_date
@@ -56,20 +59,19 @@ def decline_offer(*, lease_id: UUID) -> None:
 def withdraw_renewal(*, lease_id: UUID) -> None:
     """Cancel the pending renewal of the current lease `lease_id`."""
     lease = lock_lease(lease_id)
-    renewal = get_pending_renewal(lease)
+    renewal = get_pending_renewals(lease).first()
     if renewal is None:
         raise ConflictError("no_renewal", "There's no renewal to withdraw.")
     if renewal.approved_at is not None:
         raise ConflictError(
             "renewal_approved", "Your renewal is already approved. Send an enquiry to discuss it."
         )
-    renewal.status = LeaseStatus.CANCELLED
-    renewal.save(update_fields=["status"])
+    mark_lease_cancelled(renewal)
     send_lease_hint(lease)
 
 
 def _get_answerable_offer(lease: Lease) -> RenewalOffer:
-    check_renewable(lease)
+    check_lease_renewable(lease)
     window_start_date = get_renewal_window_start_date(lease.end_date)
     if timezone.localdate() < window_start_date:
         raise ConflictError(

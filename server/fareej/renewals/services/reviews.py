@@ -12,7 +12,9 @@ from fareej.decisions.services import build_already_decided_error, record_decisi
 from fareej.leases.models import Lease, LeaseStatus
 from fareej.leases.services.locks import lock_lease
 from fareej.leases.services.notifications import notify_lease_decision
+from fareej.leases.services.transitions import mark_lease_rejected
 from fareej.payments.services.ledger import create_rent_charges
+from fareej.renewals.selectors import get_previous_lease
 
 
 @transaction.atomic
@@ -26,23 +28,20 @@ def approve_renewal(*, staff: User, renewal_id: UUID) -> None:
         renewal,
         title="Your renewal is approved",
         body=f"Your new lease at {renewal.unit} starts on {format_date(renewal.start_date)}.",
-        route=f"/leases/{renewal.id}",
+        route=renewal.route,
     )
 
 
 @transaction.atomic
 def reject_renewal(*, staff: User, renewal_id: UUID, reason: str) -> None:
     renewal = _lock_undecided_renewal(renewal_id)
-    renewal.status = LeaseStatus.REJECTED
-    renewal.rejected_at = timezone.now()
-    renewal.reject_reason = reason
-    renewal.save(update_fields=["status", "rejected_at", "reject_reason"])
+    mark_lease_rejected(renewal, reason=reason)
     record_decision(subject=renewal, staff=staff, action=DecisionAction.REJECTED, reason=reason)
     notify_lease_decision(
         renewal,
         title="We couldn't approve your renewal",
         body=reason,
-        route=f"/leases/{renewal.previous_lease_id}",
+        route=get_previous_lease(renewal).route,
     )
 
 

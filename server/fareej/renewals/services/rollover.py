@@ -38,5 +38,5 @@ def activate_renewal(*, renewal_id: UUID) -> None:
         renewal,
         title="Your new lease has started",
         body=f"{renewal.unit} is your home until {format_date(renewal.end_date)}.",
-        route=f"/leases/{renewal.id}",
+        route=renewal.route,
     )

@@ -11,7 +11,11 @@ from fareej.leases.selectors import get_own_leases
 from fareej.media.models import MediaContext
 from fareej.media.services import attach_files
 from fareej.tickets.models import Ticket, TicketScope, TicketStatus
-from fareej.tickets.services import changes
+from fareej.tickets.services.locks import lock_ticket
+from fareej.tickets.services.notifications import (
+    push_to_assignee,
+)
+from fareej.tickets.services.transitions import change_status
 
 
 @transaction.atomic
@@ -48,13 +52,13 @@ def create_ticket(
         photo_keys=photo_keys,
         visit_window=visit_window,
     )
-    changes.change_status(ticket, TicketStatus.OPEN, actor=user)
+    change_status(ticket, TicketStatus.OPEN, actor=user)
     return ticket
 
 
 @transaction.atomic
 def cancel_own_ticket(*, user: User, ticket_id: UUID) -> None:
-    ticket = changes.lock_ticket(ticket_id)
+    ticket = lock_ticket(ticket_id)
     if ticket.status == TicketStatus.CANCELLED:
         return
     if ticket.status != TicketStatus.OPEN:
@@ -63,12 +67,12 @@ def cancel_own_ticket(*, user: User, ticket_id: UUID) -> None:
             "The team has already picked this up, so it can't be cancelled. "
             "Send them a message instead.",
         )
-    changes.change_status(ticket, TicketStatus.CANCELLED, actor=user)
+    change_status(ticket, TicketStatus.CANCELLED, actor=user)
 
 
 @transaction.atomic
 def rate_ticket(*, user: User, ticket_id: UUID, rating: int) -> None:
-    ticket = changes.lock_ticket(ticket_id)
+    ticket = lock_ticket(ticket_id)
     if ticket.rating == rating:
         return
     if ticket.rating is not None:
@@ -76,18 +80,18 @@ def rate_ticket(*, user: User, ticket_id: UUID, rating: int) -> None:
     if ticket.status != TicketStatus.RESOLVED:
         raise ConflictError("ticket_not_resolved", "You can rate a request once it's resolved.")
     ticket.rating = rating
-    changes.change_status(ticket, TicketStatus.CLOSED, actor=user)
+    change_status(ticket, TicketStatus.CLOSED, actor=user)
 
 
 @transaction.atomic
 def reopen_ticket(*, user: User, ticket_id: UUID, body: str) -> None:
     """Return a resolved ticket to `open`, unassigned, with `body` as the resident's comment."""
-    ticket = changes.lock_ticket(ticket_id)
+    ticket = lock_ticket(ticket_id)
     if ticket.status != TicketStatus.RESOLVED:
         raise ConflictError(
             "ticket_not_resolved", "Only a resolved request can be sent back as not fixed."
         )
-    changes.push_to_assignee(ticket, title=f"Request {ticket.reference} isn't fixed", body=body)
+    push_to_assignee(ticket, title=f"Request {ticket.reference} isn't fixed", body=body)
     ticket.assignee = None
-    changes.change_status(ticket, TicketStatus.OPEN, actor=user)
+    change_status(ticket, TicketStatus.OPEN, actor=user)
     ticket.comments.create(author=user, body=body)

@@ -10,7 +10,13 @@ from fareej.core.errors import ConflictError, InvalidInputError
 from fareej.core.formatting import format_date_time
 from fareej.tickets.models import UNRESOLVED_STATUSES, Ticket, TicketStatus
 from fareej.tickets.selectors import get_assignees
-from fareej.tickets.services import changes
+from fareej.tickets.services.locks import lock_ticket
+from fareej.tickets.services.notifications import (
+    push_to_assignee,
+    push_to_resident,
+    send_ticket_hint,
+)
+from fareej.tickets.services.transitions import change_status
 
 
 @transaction.atomic
@@ -23,17 +29,17 @@ def assign_ticket(*, staff: User, ticket_id: UUID, assignee_id: UUID) -> None:
         return
     ticket.assignee = assignee
     if ticket.status == TicketStatus.OPEN:
-        changes.change_status(ticket, TicketStatus.ASSIGNED, actor=staff)
+        change_status(ticket, TicketStatus.ASSIGNED, actor=staff)
     else:
         ticket.save(update_fields=["assignee"])
-        changes.send_ticket_hint(ticket)
-    changes.push_to_resident(
+        send_ticket_hint(ticket)
+    push_to_resident(
         ticket,
         title=f"Request {ticket.reference} is assigned",
         body=f"{assignee.full_name} is looking after it.",
     )
     if assignee != staff:
-        changes.push_to_assignee(
+        push_to_assignee(
             ticket, title=f"Request {ticket.reference} is assigned to you", body=ticket.description
         )
 
@@ -45,8 +51,8 @@ def start_ticket(*, staff: User, ticket_id: UUID) -> None:
     if ticket.status == TicketStatus.IN_PROGRESS:
         raise _build_already_changed_error(ticket)
     ticket.assignee_id = ticket.assignee_id or staff.id
-    changes.change_status(ticket, TicketStatus.IN_PROGRESS, actor=staff)
-    changes.push_to_resident(
+    change_status(ticket, TicketStatus.IN_PROGRESS, actor=staff)
+    push_to_resident(
         ticket, title=f"Request {ticket.reference} is in progress", body="Work has started."
     )
 
@@ -56,8 +62,8 @@ def resolve_ticket(*, staff: User, ticket_id: UUID) -> None:
     """Set `resolved`. An unassigned ticket goes to `staff`."""
     ticket = _lock_unresolved_ticket(ticket_id)
     ticket.assignee_id = ticket.assignee_id or staff.id
-    changes.change_status(ticket, TicketStatus.RESOLVED, actor=staff)
-    changes.push_to_resident(
+    change_status(ticket, TicketStatus.RESOLVED, actor=staff)
+    push_to_resident(
         ticket,
         title=f"Request {ticket.reference} is resolved",
         body="Is it fixed? Tell us how we did.",
@@ -67,32 +73,32 @@ def resolve_ticket(*, staff: User, ticket_id: UUID) -> None:
 @transaction.atomic
 def cancel_ticket(*, staff: User, ticket_id: UUID, reason: str) -> None:
     ticket = _lock_unresolved_ticket(ticket_id)
-    changes.change_status(ticket, TicketStatus.CANCELLED, actor=staff, reason=reason)
-    changes.push_to_resident(ticket, title=f"Request {ticket.reference} was cancelled", body=reason)
+    change_status(ticket, TicketStatus.CANCELLED, actor=staff, reason=reason)
+    push_to_resident(ticket, title=f"Request {ticket.reference} was cancelled", body=reason)
 
 
 @transaction.atomic
 def unassign_tickets(*, staff: User, community_ids: Iterable[UUID]) -> None:
-    """Take `staff` off their unresolved tickets. An `assigned` ticket returns to `open`."""
+    """Unassign `staff` from unresolved tickets. An `assigned` ticket returns to `open`."""
     tickets = staff.assigned_tickets.filter(
         community_id__in=community_ids, status__in=UNRESOLVED_STATUSES
     )
     for ticket in tickets.select_for_update().order_by("id"):
         ticket.assignee = None
         if ticket.status == TicketStatus.ASSIGNED:
-            changes.change_status(ticket, TicketStatus.OPEN, actor=staff)
-            changes.push_to_resident(
+            change_status(ticket, TicketStatus.OPEN, actor=staff)
+            push_to_resident(
                 ticket,
                 title=f"Request {ticket.reference} is back with the team",
                 body="We'll tell you who is looking after it.",
             )
         else:
             ticket.save(update_fields=["assignee"])
-            changes.send_ticket_hint(ticket)
+            send_ticket_hint(ticket)
 
 
 def _lock_unresolved_ticket(ticket_id: UUID) -> Ticket:
-    ticket = changes.lock_ticket(ticket_id)
+    ticket = lock_ticket(ticket_id)
     if ticket.status not in UNRESOLVED_STATUSES:
         raise _build_already_changed_error(ticket)
     return ticket

@@ -1,10 +1,16 @@
-"""The pushes and mail that tell a tenant about a payment or a refund."""
+"""The hints, pushes and mail about a charge or a refund."""
 
 from django.utils import timezone
 
 from fareej.core.formatting import format_amount, format_date
-from fareej.notifications.services.outbox import queue_mail, queue_push
+from fareej.core.hints import send_hint
+from fareej.leases.models import Lease
+from fareej.notifications.services.outbox import queue_mail, queue_push, queue_push_and_mail
 from fareej.payments.models import Charge, Receipt, Refund
+
+
+def send_charge_hint(lease: Lease) -> None:
+    send_hint("charges", user_ids=[lease.user_id], staff_of=[lease.community_id])
 
 
 def push_about_charge(charge: Charge, *, title: str, body: str) -> None:
@@ -45,16 +51,14 @@ def send_failure(charge: Charge) -> None:
     )
 
 
-def send_refund_promise(charge: Charge, refund: Refund) -> None:
+def send_refund_notice(charge: Charge, refund: Refund) -> None:
     title = "We'll refund your payment"
     body = f"{refund.reason} We'll return {format_amount(refund.amount)} to you."
-    push_about_charge(charge, title=title, body=body)
-    queue_mail(charge.lease.user_id, subject=title, body=body)
+    queue_push_and_mail(charge.lease.user_id, title=title, body=body, route=charge.route)
 
 
 def send_refund_confirmation(refund: Refund) -> None:
     title = "Your refund is on its way"
     body = f"We've sent {format_amount(refund.amount)}. It can take a few working days to arrive."
-    route = refund.charge.route if refund.charge else f"/leases/{refund.lease_id}/move-out"
-    queue_push([refund.lease.user_id], title=title, body=body, route=route)
-    queue_mail(refund.lease.user_id, subject=title, body=body)
+    route = refund.charge.route if refund.charge else refund.lease.move_out_route
+    queue_push_and_mail(refund.lease.user_id, title=title, body=body, route=route)

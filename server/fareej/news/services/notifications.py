@@ -4,6 +4,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from fareej.core.formatting import format_date_time
+from fareej.core.hints import send_hint
 from fareej.leases.selectors import get_audience
 from fareej.news.models import Announcement, AnnouncementKind
 from fareej.notifications.services.outbox import queue_push
@@ -14,8 +15,8 @@ REMINDER_LEAD_TIME = timedelta(hours=2)
 @transaction.atomic
 def push_new_announcements() -> None:
     """Queue each new post's pushes. A job does it so that publishing takes constant time."""
-    pending = Announcement.objects.filter(is_push_pending=True)
-    for announcement in pending.select_for_update(skip_locked=True, no_key=True):
+    pending_announcements = Announcement.objects.filter(is_push_pending=True)
+    for announcement in pending_announcements.select_for_update(skip_locked=True, no_key=True):
         audience = get_audience(announcement.community_id).filter(is_news_muted=False)
         queue_push(
             audience.values_list("id", flat=True),
@@ -37,7 +38,7 @@ def push_event_reminders() -> None:
     )
     for event in events:
         assert event.event_start is not None
-        # Someone who joined inside the last two hours needs no reminder.
+        # An RSVP created within `REMINDER_LEAD_TIME` of the start gets no reminder.
         rsvps = event.rsvps.filter(created_at__lt=event.event_start - REMINDER_LEAD_TIME)
         queue_push(
             rsvps.values_list("user_id", flat=True),
@@ -64,6 +65,11 @@ def push_event_cancellation(event: Announcement, *, route: str) -> None:
         body="We're sorry. This event is no longer going ahead.",
         route=route,
     )
+
+
+def send_feed_hint(announcement: Announcement) -> None:
+    community_ids = [announcement.community_id]
+    send_hint("announcements", staff_of=community_ids, audience_of=community_ids)
 
 
 def _describe_event(event: Announcement) -> str:

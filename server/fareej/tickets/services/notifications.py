@@ -1,25 +1,8 @@
-"""The steps that every write to a ticket shares."""
-
-from uuid import UUID
-
-from fareej.accounts.models import User
 from fareej.conversations.previews import build_preview
 from fareej.core.hints import send_hint
 from fareej.notifications.services.outbox import queue_push
-from fareej.tickets.models import Ticket, TicketStatus
+from fareej.tickets.models import Ticket
 from fareej.tickets.selectors import get_assignees
-
-
-def lock_ticket(ticket_id: UUID) -> Ticket:
-    return Ticket.objects.select_for_update().get(id=ticket_id)
-
-
-def change_status(ticket: Ticket, status: TicketStatus, *, actor: User, reason: str = "") -> None:
-    """Save `ticket` with `status` and add the change to its timeline."""
-    ticket.status = status
-    ticket.save()
-    ticket.events.create(status=status, actor=actor, reason=reason)
-    send_ticket_hint(ticket)
 
 
 def send_ticket_hint(ticket: Ticket) -> None:
