@@ -26,7 +26,7 @@ test('requests @main', async ({ openApp }) => {
   await captureScreen(page, 'request');
   await pressButton(page, /^Progress/);
   await captureScreen(page, 'request-history');
-  await pressButton(getSheet(page), 'Close');
+  await page.keyboard.press('Escape');
   await pressButton(page, 'Back');
   await pressButton(page, /^Electrical, Request/);
   await selectOption(page, '4 stars');
@@ -123,7 +123,7 @@ test('staff ticket actions', async ({ openApp }) => {
   await captureScreen(page, 'staff-ticket-open');
   await pressButton(page, 'Cancel ticket');
   await captureScreen(page, 'staff-ticket-cancel');
-  await pressButton(getSheet(page), 'Close');
+  await page.keyboard.press('Escape');
   await pressButton(page, /^Assign someone/);
   await captureScreen(page, 'staff-ticket-assign');
   await selectOption(page, /^Noura/);

@@ -1,4 +1,5 @@
 import { act } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { clearSession } from '@/stores/session-store';
 
@@ -107,6 +108,18 @@ test('a discarded draft is not restored', async () => {
   await pressControl('Discard draft');
   await pressControl('Discard');
   await expireSession();
+
+  await renderApp('/requests/new');
+
+  expect(await screen.findByLabelText('Describe the problem')).toHaveDisplayValue('');
+});
+
+test('signing out deletes the draft', async () => {
+  await fillRequest();
+  await act(async () => router.push('/settings'));
+  await pressControl('Sign out');
+  await pressControl('Yes, sign out');
+  screen.unmount();
 
   await renderApp('/requests/new');
 

@@ -54,6 +54,7 @@ export function Composer({ conversation, closedFooter }: ComposerProps) {
           aria-label="Write a message"
           placeholder="Write a message"
           multiline
+          numberOfLines={text === '' ? 1 : undefined}
           value={text}
           isInvalid={isTooLong}
           style={styles.input}

@@ -3,7 +3,6 @@ import { useEffect } from 'react';
 
 import { ClosedFooter } from '@/components/conversation/closed-footer';
 import { ConversationScreen } from '@/components/conversation/conversation-screen';
-import { CloseEnquiryButton } from '@/components/enquiries/close-enquiry-button';
 import { ENQUIRY_CLOSED_MESSAGE } from '@/components/enquiries/enquiry';
 import { EnquiryHeading } from '@/components/enquiries/enquiry-heading';
 import { QueryScreen } from '@/components/layout/query-state';
@@ -35,7 +34,6 @@ export function EnquiryScreen() {
       {(enquiry) => (
         <ConversationScreen
           title="Enquiry"
-          action={<CloseEnquiryButton enquiry={enquiry} onConfirm={closure.mutateAsync} />}
           query={query}
           conversation={conversation}
           opensAtEnd
@@ -48,7 +46,7 @@ export function EnquiryScreen() {
             )
           }
         >
-          <EnquiryHeading enquiry={enquiry} />
+          <EnquiryHeading enquiry={enquiry} onCloseEnquiry={closure.mutateAsync} />
         </ConversationScreen>
       )}
     </QueryScreen>

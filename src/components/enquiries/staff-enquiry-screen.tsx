@@ -1,6 +1,5 @@
 import { ClosedFooter } from '@/components/conversation/closed-footer';
 import { ConversationScreen } from '@/components/conversation/conversation-screen';
-import { CloseEnquiryButton } from '@/components/enquiries/close-enquiry-button';
 import { ENQUIRY_CLOSED_MESSAGE } from '@/components/enquiries/enquiry';
 import { EnquiryHeading } from '@/components/enquiries/enquiry-heading';
 import { QueryScreen } from '@/components/layout/query-state';
@@ -23,7 +22,6 @@ export function StaffEnquiryScreen() {
       {(enquiry) => (
         <ConversationScreen
           title="Enquiry"
-          action={<CloseEnquiryButton enquiry={enquiry} onConfirm={closure.mutateAsync} />}
           query={query}
           conversation={conversation}
           opensAtEnd
@@ -31,7 +29,7 @@ export function StaffEnquiryScreen() {
             enquiry.status === 'closed' && <ClosedFooter message={ENQUIRY_CLOSED_MESSAGE} />
           }
         >
-          <EnquiryHeading enquiry={enquiry} />
+          <EnquiryHeading enquiry={enquiry} onCloseEnquiry={closure.mutateAsync} />
           <PersonCard person={enquiry.user} />
         </ConversationScreen>
       )}

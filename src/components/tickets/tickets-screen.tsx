@@ -67,7 +67,7 @@ export function TicketsScreen() {
           {hasHome && draft && hasDraftContent(draft.values) && (
             <Banner
               icon={PencilLine}
-              message="You have a request that isn't sent yet."
+              message="You have an unsent request."
               action={{ label: 'Continue', onPress: openTicketForm }}
             />
           )}
