@@ -3,13 +3,13 @@ import { StyleSheet } from 'react-native';
 
 import type { Home } from '@/api/generated';
 import { describeDueCharges, omitChargesAwaitingDeposit } from '@/components/home/amount-due';
+import { isOverdue } from '@/components/payments/charge-pill';
 import { PayButton } from '@/components/payments/pay-button';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { countDaysUntil } from '@/utils/dates';
 import { formatAmount } from '@/utils/numbers';
 
 export function AmountDueCard({ home }: { home: Home }) {
@@ -27,9 +27,9 @@ export function AmountDueCard({ home }: { home: Home }) {
             <Column style={styles.amount}>
               <Text
                 variant="small"
-                color={countDaysUntil(firstCharge.dueDate) < 0 ? 'danger' : 'textSecondary'}
+                color={isOverdue(firstCharge) ? 'danger' : 'textSecondary'}
               >
-                {describeDueCharges(firstCharge, payableCharges.length)}
+                {describeDueCharges(firstCharge, payableCharges)}
               </Text>
               <Text variant="title">{formatAmount(total)}</Text>
             </Column>

@@ -1,5 +1,5 @@
 import type { Charge, ChargeKind } from '@/api/generated';
-import { countDaysUntil, formatShortDate } from '@/utils/dates';
+import { getChargePill, isOverdue } from '@/components/payments/charge-pill';
 
 const KIND_LABELS: Record<ChargeKind, string> = { deposit: 'Deposit', rent: 'Rent', fee: 'Fee' };
 
@@ -9,12 +9,13 @@ export function omitChargesAwaitingDeposit(charges: Charge[]): Charge[] {
   return charges.filter(({ kind, leaseId }) => kind === 'fee' || !leaseIds.includes(leaseId));
 }
 
-/** "Rent due today" or "2 payments, the first overdue since 3 Jan". `first` is due earliest. */
-export function describeDueCharges(first: Charge, chargeCount: number): string {
-  const subject =
-    chargeCount === 1 ? KIND_LABELS[first.kind] : `${chargeCount} payments, the first`;
-  const dayCount = countDaysUntil(first.dueDate);
-  if (dayCount < 0) return `${subject} overdue since ${formatShortDate(first.dueDate)}`;
-  if (dayCount === 0) return `${subject} due today`;
-  return `${subject} due ${dayCount === 1 ? 'tomorrow' : formatShortDate(first.dueDate)}`;
+/** "Rent due today" or "2 payments, 1 overdue". `first` is the earliest of `charges`. */
+export function describeDueCharges(first: Charge, charges: Charge[]): string {
+  const overdueCount = charges.filter(isOverdue).length;
+  if (charges.length > 1) {
+    const payments = `${charges.length} payments`;
+    return overdueCount > 0 ? `${payments}, ${overdueCount} overdue` : `${payments} due soon`;
+  }
+  const { label } = getChargePill(first);
+  return `${KIND_LABELS[first.kind]} ${label.replace(/^Due/, 'due')}`;
 }

@@ -18,7 +18,7 @@ export function describeHome(cards: LeaseCard[]): string {
   if (units[0]) return joinParts(units[0].code, units[0].communityName);
   if (leases.some(({ status }) => status === 'approved')) return 'Your application was approved';
   if (leases.some(({ status }) => status === 'applied')) return 'We have your application';
-  return 'Welcome to Fareej';
+  return leases.length > 0 ? 'Welcome back' : 'Welcome to Fareej';
 }
 
 export function hasLeaseWithStatus(home: Home, ...statuses: LeaseStatus[]): boolean {

@@ -2,8 +2,9 @@ import type { Href } from 'expo-router';
 
 import type { Charge, IdentityDocument, Lease, LeaseCard } from '@/api/generated';
 import { summarizeDocuments } from '@/components/home/identity-documents';
-import { formatDay, formatShortDate } from '@/utils/dates';
+import { formatDay, formatRelativeDay, formatShortDate } from '@/utils/dates';
 import { formatAmount } from '@/utils/numbers';
+import { joinParts } from '@/utils/text';
 
 /** "open" waits for the applicant, "waiting" for someone else, and "locked" for earlier steps. */
 export type StepState = 'done' | 'open' | 'waiting' | 'locked';
@@ -89,5 +90,5 @@ function buildKeyStep({ moveRequest, unpaidDeposit }: MovingInProgress): MovingI
     return { state: 'locked', title, subtitle };
   }
   if (unpaidDeposit) return { state: 'locked', title, subtitle: 'After step 3' };
-  return { state: 'open', title, subtitle: `On ${formatDay(keyDate)}` };
+  return { state: 'open', title, subtitle: joinParts(formatRelativeDay(keyDate), formatDay(keyDate)) };
 }

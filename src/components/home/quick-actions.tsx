@@ -21,7 +21,7 @@ const ACTIONS: { title: string; label: string; icon: LucideIcon; href: Href }[] 
 
 export function QuickActions() {
   return (
-    <Row align="stretch" isWrapping>
+    <Row align="stretch">
       {ACTIONS.map(({ title, label, icon, href }) => (
         <Touchable
           key={title}
@@ -30,7 +30,7 @@ export function QuickActions() {
           onPress={() => router.navigate(href)}
         >
           <Icon icon={icon} size="large" color="info" />
-          <Text variant="caption" weight="semibold" color="slate">
+          <Text variant="caption" weight="semibold" color="slate" numberOfLines={1} adjustsFontSizeToFit>
             {title}
           </Text>
         </Touchable>
@@ -40,13 +40,10 @@ export function QuickActions() {
 }
 
 const styles = StyleSheet.create({
-  // Tiles grow from their labels' widths, so a small phone or large text clips nothing.
   tile: {
-    flexGrow: 1,
-    minWidth: '19%',
+    flex: 1,
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
     borderRadius: radius.control,
     backgroundColor: colors.infoTint,

@@ -71,7 +71,7 @@ export function describeQueueItem(item: QueueItem): ItemDescription {
     case 'expired_lease':
       return {
         title: 'Lease past its end date',
-        timing: `ended ${relativeDay}`,
+        timing: relativeDay,
         href: `/staff/tenancies/${id}`,
       };
     case 'enquiry':

@@ -6,6 +6,7 @@ import {
   ApproveApplicationSheet,
   RejectApplicationSheet,
 } from '@/components/applications/application-sheets';
+import { DOCUMENT_TYPES } from '@/components/documents/document';
 import { PagedList } from '@/components/layout/paged-list';
 import { PushPrompt } from '@/components/notifications/push-prompt';
 import { QueueApplicationCard } from '@/components/queue/queue-application-card';
@@ -64,7 +65,7 @@ function QueueRow({ item }: { item: QueueItem }) {
   const { icon, tone } = QUEUE_KINDS[item.kind];
   return (
     <ListRow
-      icon={icon}
+      icon={item.documentType ? DOCUMENT_TYPES[item.documentType].icon : icon}
       tone={tone}
       title={title}
       subtitle={joinParts(item.fullName, item.unitCode, timing)}
