@@ -5,9 +5,12 @@ import { buildCharge, buildLease, buildMoveRequest } from './builders';
 
 const DEPOSIT = buildCharge({ kind: 'deposit', amount: 6_000_00 });
 const SCHEDULED_MOVE = buildMoveRequest({ status: 'scheduled', scheduledDate: '2027-02-03' });
-const DOCUMENTS = (['passport', 'visa', 'emirates_id'] as const).map(
-  (type): IdentityDocument => ({ type, status: 'accepted', validity: 'valid', expiryDate: null }),
-);
+const DOCUMENTS = (['passport', 'visa', 'emirates_id'] as const).map((type): IdentityDocument => ({
+  type,
+  status: 'accepted',
+  validity: 'valid',
+  expiryDate: null,
+}));
 
 function buildSteps(progress: Partial<Parameters<typeof buildMovingInSteps>[0]> = {}) {
   return buildMovingInSteps({
@@ -51,7 +54,11 @@ test('a scheduled move-in leaves the keys locked until the deposit is paid', () 
 });
 
 test('missing documents do not lock the keys', () => {
-  const steps = buildSteps({ moveRequest: SCHEDULED_MOVE, unpaidDeposit: undefined, documents: [] });
+  const steps = buildSteps({
+    moveRequest: SCHEDULED_MOVE,
+    unpaidDeposit: undefined,
+    documents: [],
+  });
 
   expect(steps[4]?.state).toBe('open');
 });

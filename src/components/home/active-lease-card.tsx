@@ -9,11 +9,13 @@ import { Icon } from '@/components/ui/icon';
 import { Pill } from '@/components/ui/pill';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { countDaysUntil, formatDate } from '@/utils/dates';
 import { formatCount } from '@/utils/numbers';
 
 export function ActiveLeaseCard({ card }: { card: LeaseCard }) {
   const { id, unit, startDate, endDate } = card.lease;
+  const isNarrow = useIsNarrow();
   const daysToEnd = countDaysUntil(endDate);
   const daysLeft = Math.max(daysToEnd, 0);
   const title = `Unit ${unit.code}`;
@@ -37,7 +39,7 @@ export function ActiveLeaseCard({ card }: { card: LeaseCard }) {
           </Column>
           {pill && <Pill {...pill} />}
         </Column>
-        <Icon icon={ChevronRight} color="textSecondary" />
+        {!isNarrow && <Icon icon={ChevronRight} color="textSecondary" />}
       </Row>
     </PressableCard>
   );

@@ -3,7 +3,7 @@ import type { PillContent } from '@/components/ui/pill';
 import { countDaysUntil, formatShortDate } from '@/utils/dates';
 
 const RENEWAL_PILLS: Record<RenewalStage, PillContent> = {
-  awaiting_offer: { label: 'Renewal offer on its way', tone: 'neutral' },
+  awaiting_offer: { label: 'Offer on its way', tone: 'neutral' },
   offered: { label: 'Renewal offer ready', tone: 'accent' },
   declined: { label: 'Renewal declined', tone: 'warning' },
   in_review: { label: 'Renewal in review', tone: 'info' },

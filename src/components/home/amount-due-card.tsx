@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
 
 import type { Home } from '@/api/generated';
 import { describeDueCharges, omitChargesAwaitingDeposit } from '@/components/home/amount-due';
@@ -10,9 +9,12 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { formatAmount } from '@/utils/numbers';
 
 export function AmountDueCard({ home }: { home: Home }) {
+  const isNarrow = useIsNarrow();
+  const Layout = isNarrow ? Column : Row;
   const charges = omitChargesAwaitingDeposit(home.dueCharges);
   const payableCharges = charges.filter(({ status }) => status === 'due');
   const processingCharge = charges.find(({ status }) => status === 'processing');
@@ -23,12 +25,9 @@ export function AmountDueCard({ home }: { home: Home }) {
     <>
       {firstCharge && (
         <Card gradient="amountDue">
-          <Row justify="space-between" isWrapping>
-            <Column style={styles.amount}>
-              <Text
-                variant="small"
-                color={isOverdue(firstCharge) ? 'danger' : 'textSecondary'}
-              >
+          <Layout gap="sm">
+            <Column isFlexible={!isNarrow}>
+              <Text variant="small" color={isOverdue(firstCharge) ? 'danger' : 'textSecondary'}>
                 {describeDueCharges(firstCharge, payableCharges)}
               </Text>
               <Text variant="title">{formatAmount(total)}</Text>
@@ -39,7 +38,7 @@ export function AmountDueCard({ home }: { home: Home }) {
               // Each charge is a payment of its own, so the user chooses one on Payments.
               <Button label="Pay" onPress={() => router.navigate('/payments')} />
             )}
-          </Row>
+          </Layout>
           {firstCharge.failureMessage !== '' && (
             <Banner tone="danger" message={firstCharge.failureMessage} />
           )}
@@ -54,5 +53,3 @@ export function AmountDueCard({ home }: { home: Home }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ amount: { flexGrow: 1, flexShrink: 1, flexBasis: 170 } });

@@ -90,5 +90,9 @@ function buildKeyStep({ moveRequest, unpaidDeposit }: MovingInProgress): MovingI
     return { state: 'locked', title, subtitle };
   }
   if (unpaidDeposit) return { state: 'locked', title, subtitle: 'After step 3' };
-  return { state: 'open', title, subtitle: joinParts(formatRelativeDay(keyDate), formatDay(keyDate)) };
+  return {
+    state: 'open',
+    title,
+    subtitle: joinParts(formatRelativeDay(keyDate), formatDay(keyDate)),
+  };
 }

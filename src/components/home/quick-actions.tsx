@@ -30,7 +30,13 @@ export function QuickActions() {
           onPress={() => router.navigate(href)}
         >
           <Icon icon={icon} size="large" color="info" />
-          <Text variant="caption" weight="semibold" color="slate" numberOfLines={1} adjustsFontSizeToFit>
+          <Text
+            variant="caption"
+            weight="semibold"
+            color="slate"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {title}
           </Text>
         </Touchable>

@@ -13,6 +13,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Pill, type PillContent } from '@/components/ui/pill';
 import { Column, Row } from '@/components/ui/stack';
 import { radius, sizes, spacing } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useStaffApplication } from '@/queries/use-applications';
 import { formatDate } from '@/utils/dates';
 import { formatPrice } from '@/utils/numbers';
@@ -29,13 +30,18 @@ interface QueueApplicationCardProps {
 export function QueueApplicationCard({ item, onApprove, onReject }: QueueApplicationCardProps) {
   const { title, timing, href } = describeQueueItem(item);
   const { lease, documents } = useStaffApplication(item.id).data ?? {};
+  const isNarrow = useIsNarrow();
   const pill = documents && buildDocumentPill(documents);
   const isDecidable = lease?.status === 'applied';
 
   return (
     <Card style={styles.card}>
       <ListRow
-        leading={<Photo fileKey={lease?.unit.coverKey} fallbackIcon={House} style={styles.photo} />}
+        leading={
+          !isNarrow && (
+            <Photo fileKey={lease?.unit.coverKey} fallbackIcon={House} style={styles.photo} />
+          )
+        }
         title={joinParts(title, item.unitCode)}
         subtitle={joinParts(item.fullName, timing)}
         trailing={pill && <Pill {...pill} />}

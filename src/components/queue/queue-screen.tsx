@@ -11,10 +11,12 @@ import { KindChips } from '@/components/queue/kind-chips';
 import { QueueList } from '@/components/queue/queue-list';
 import { RoundButton } from '@/components/ui/round-button';
 import type { StateViewProps } from '@/components/ui/state-view';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useQueue } from '@/queries/use-queue';
 import { formatNumber } from '@/utils/numbers';
 
 export function QueueScreen() {
+  const isNarrow = useIsNarrow();
   const [communityId, setCommunityId] = useState<string>();
   const [kind, setKind] = useState<QueueKind>();
   // The header reads the unfiltered queue, so that it holds still while a kind loads.
@@ -33,7 +35,7 @@ export function QueueScreen() {
 
   return (
     <SlateScreen
-      title={formatTitle(totals?.count)}
+      title={formatTitle(totals?.count, isNarrow)}
       subtitle={<CommunityChooser value={communityId} onChange={setCommunityId} />}
       query={query}
       action={
@@ -59,9 +61,10 @@ export function QueueScreen() {
   );
 }
 
-function formatTitle(itemCount: number | undefined): string {
+function formatTitle(itemCount: number | undefined, isNarrow: boolean): string {
   if (itemCount === undefined) return 'Your queue';
-  return itemCount === 0 ? 'Nothing waiting' : `${formatNumber(itemCount)} waiting for you`;
+  if (itemCount === 0) return 'Nothing waiting';
+  return `${formatNumber(itemCount)} ${isNarrow ? 'waiting' : 'waiting for you'}`;
 }
 
 function openTenancySearch() {

@@ -3,7 +3,6 @@ import { useForm } from 'react-hook-form';
 import { object, string } from 'yup';
 
 import { DateField } from '@/components/form/date-field';
-import { FieldRow } from '@/components/form/field';
 import { FormSheet } from '@/components/form/form-sheet';
 import { TextField } from '@/components/form/text-field';
 import type { SheetControls } from '@/components/ui/sheet';
@@ -60,23 +59,14 @@ export function AddFeeSheet({ leaseId, ...sheetProps }: SheetControls & { leaseI
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('amount')}
       />
-      <FieldRow>
-        <TextField
-          control={form.control}
-          name="amount"
-          label="Amount (AED)"
-          inputMode="decimal"
-          enterKeyHint="done"
-          isFlexible
-        />
-        <DateField
-          control={form.control}
-          name="dueDate"
-          label="Due"
-          minimumDate={getToday()}
-          isFlexible
-        />
-      </FieldRow>
+      <TextField
+        control={form.control}
+        name="amount"
+        label="Amount (AED)"
+        inputMode="decimal"
+        enterKeyHint="done"
+      />
+      <DateField control={form.control} name="dueDate" label="Due" minimumDate={getToday()} />
     </FormSheet>
   );
 }

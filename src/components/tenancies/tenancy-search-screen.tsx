@@ -14,6 +14,7 @@ import { Pill } from '@/components/ui/pill';
 import { SearchInput } from '@/components/ui/search-input';
 import { StateView } from '@/components/ui/state-view';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useTenancySearch } from '@/queries/use-tenancies';
 import { toDubaiTime } from '@/utils/dates';
 import { joinParts } from '@/utils/text';
@@ -68,11 +69,12 @@ export function TenancySearchScreen() {
 
 function TenancyRow({ tenancy }: { tenancy: TenancySummary }) {
   const { id, tenant, unit, status, startDate, endDate } = tenancy;
+  const isNarrow = useIsNarrow();
   const pill = LEASE_STATUS_PILLS[status];
   const term = [startDate, endDate].map((date) => toDubaiTime(date).format('MMM YYYY')).join(' – ');
   return (
     <ListRow
-      leading={<Avatar name={tenant.fullName} />}
+      leading={!isNarrow && <Avatar name={tenant.fullName} />}
       title={tenant.fullName}
       subtitle={`${joinParts(unit.code, unit.communityName)}\n${term}`}
       trailing={<Pill {...pill} />}

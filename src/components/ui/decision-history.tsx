@@ -20,7 +20,7 @@ const ACTIONS: Record<DecisionAction, { label: string; icon: LucideIcon; tone: T
   scheduled: { label: 'Scheduled', icon: CalendarCheck, tone: 'info' },
   completed: { label: 'Completed', icon: CheckCheck, tone: 'success' },
   cancelled: { label: 'Cancelled', icon: Ban, tone: 'danger' },
-  created: { label: 'Added', icon: Plus, tone: 'accent' },
+  created: { label: 'Issued', icon: Plus, tone: 'accent' },
   voided: { label: 'Voided', icon: Ban, tone: 'neutral' },
 };
 
