@@ -112,7 +112,7 @@ function PhotoTile({ photo, name, uploadState, isLocked, onRetry, onRemove }: Ph
   const isUploading = typeof uploadState === 'number';
   const hasFailed = uploadState === 'failed';
   return (
-    <Photo localUri={photo.file.uri} style={styles.tile}>
+    <Photo localUri={photo.file.uri} style={[styles.tile, hasFailed && styles.failedTile]}>
       {isUploading && (
         <View style={[styles.overlay, styles.progress]}>
           <ProgressBar label={`Uploading ${name}`} progress={uploadState} />
@@ -125,19 +125,14 @@ function PhotoTile({ photo, name, uploadState, isLocked, onRetry, onRemove }: Ph
           style={[styles.overlay, styles.retry]}
           onPress={onRetry}
         >
-          <Icon icon={RotateCw} size="small" color="textOnDark" />
+          <Icon icon={RotateCw} color="textOnDark" />
           <Text variant="caption" weight="semibold" color="textOnDark">
             Retry
           </Text>
         </Touchable>
       )}
       {!isUploading && !isLocked && (
-        <Touchable
-          label={`Remove ${name}`}
-          // A smaller target leaves the rest of a failed photo to Retry.
-          style={[styles.remove, hasFailed && styles.compactRemove]}
-          onPress={onRemove}
-        >
+        <Touchable label={`Remove ${name}`} style={styles.remove} onPress={onRemove}>
           <View style={styles.removeBadge}>
             <Icon icon={X} size="small" />
           </View>
@@ -149,6 +144,8 @@ function PhotoTile({ photo, name, uploadState, isLocked, onRetry, onRemove }: Ph
 
 const styles = StyleSheet.create({
   tile: { width: PHOTO_TILE_SIZE, height: PHOTO_TILE_SIZE, borderRadius: radius.control },
+  // Wide enough for Retry and Remove to each have a full touch target.
+  failedTile: { width: 2 * PHOTO_TILE_SIZE + spacing.sm },
   addTile: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -159,11 +156,9 @@ const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
   progress: { justifyContent: 'center', padding: spacing.sm },
   retry: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
+    alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingBottom: spacing.md,
   },
   remove: {
     position: 'absolute',
@@ -174,6 +169,5 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     padding: spacing.xs,
   },
-  compactRemove: { width: spacing.xxxl, height: spacing.xxxl },
   removeBadge: { padding: 2, borderRadius: radius.pill, backgroundColor: colors.card },
 });
