@@ -9,7 +9,7 @@ from urllib.parse import urlencode
 from django.db import transaction
 from rest_framework.utils.encoders import JSONEncoder
 
-from dev.api_calls.base import load_schema
+from dev.api_calls.base import load_operations, load_schema
 from dev.api_calls.records import Records
 from dev.factories.people import create_staff, create_user
 from tests.helpers import ApiClient
@@ -44,16 +44,24 @@ def roll_back_changes():
         transaction.set_rollback(True)
 
 
+def list_write_ids():
+    return [name for name, operation in load_operations().items() if operation.method != "GET"]
+
+
 def send_call(operation, call, user):
     """Send `call` as `user` and undo its writes, so that it can be sent again."""
+    with roll_back_changes():
+        return apply_call(operation, call, user)
+
+
+def apply_call(operation, call, user):
     path = f"{operation.build_path(call)}?{urlencode(call.query, errors='surrogatepass')}"
     send = getattr(ApiClient(user), operation.method.lower())
-    with roll_back_changes():
-        if call.body is None:
-            return send(path)
-        if operation.is_multipart:
-            return send(path, deepcopy(call.body), format="multipart")
-        return send(path, json.dumps(call.body, cls=JSONEncoder), content_type="application/json")
+    if call.body is None:
+        return send(path)
+    if operation.is_multipart:
+        return send(path, deepcopy(call.body), format="multipart")
+    return send(path, json.dumps(call.body, cls=JSONEncoder), content_type="application/json")
 
 
 def list_inputs(operation):
