@@ -36,5 +36,6 @@ def create_document(user: User, type: str = DocumentType.PASSPORT, **fields: Any
     fields = defaults | fields
     file = upload_specimen(user, type, fields.get("expiry_date"))
     file.is_attached = True
-    file.save(update_fields=["is_attached"])
+    file.community = fields["lease"].community if fields.get("lease") else None
+    file.save(update_fields=["is_attached", "community"])
     return Document.objects.create(user=user, type=type, file=file, **fields)

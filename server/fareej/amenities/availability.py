@@ -4,13 +4,15 @@ from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 
 from django.db import models
+from django.db.models import OuterRef, Subquery
+from django.db.models.functions import Coalesce
 from django.utils import timezone
 
 from fareej.accounts.models import User
 from fareej.amenities.models import CANCELLATION_NOTICE, Amenity
 from fareej.amenities.selectors import get_future_bookings, get_overlapping_bookings
 from fareej.amenities.slots import Slot, build_day_slots
-from fareej.leases.models import LeaseStatus
+from fareej.leases.models import LeaseStatus, MoveRequest, MoveStatus
 from fareej.leases.selectors import get_own_leases
 
 BOOKING_WINDOW_DAYS = 30
@@ -42,12 +44,14 @@ class SlotAvailability:
 def get_bookable_dates(amenity: Amenity, user: User) -> list[date]:
     """Return the dates in the booking window that a lease of `user` covers.
 
-    Today is left out once its last slot has started.
+    A scheduled vacating date replaces the end date. Today is omitted after its last slot starts.
     """
     leases = get_own_leases(user).filter(
         community_id=amenity.community_id, status__in=TENANCY_STATUSES
     )
-    terms = list(leases.values_list("start_date", "end_date"))
+    move_outs = MoveRequest.objects.filter(lease=OuterRef("pk"), status=MoveStatus.SCHEDULED)
+    last_date = Coalesce(Subquery(move_outs.values("scheduled_date")), "end_date")
+    terms = list(leases.values_list("start_date", last_date))
     today = timezone.localdate()
     first_offset = 0 if _build_future_slots(amenity, today) else 1
     window = [today + timedelta(days=days) for days in range(first_offset, BOOKING_WINDOW_DAYS + 1)]

@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -5,6 +6,7 @@ from django.db.models import Exists, OuterRef, Q, QuerySet
 from django.utils import timezone
 
 from fareej.accounts.models import User
+from fareej.communities.selectors import get_staff_community_ids
 from fareej.documents.models import (
     EXPIRY_WARNING_PERIOD,
     IDENTITY_TYPES,
@@ -84,7 +86,13 @@ def get_document_slots(user: User) -> list[DocumentSlot]:
 def get_staff_documents(staff: User) -> QuerySet[Document]:
     """Return the documents of users with an open lease in the communities of `staff`."""
     open_leases = get_staff_leases(staff).filter(user=OuterRef("user"), status__in=OPEN_STATUSES)
-    return Document.objects.filter(Exists(open_leases))
+    is_in_scope = build_contract_scope_condition(get_staff_community_ids(staff))
+    return Document.objects.filter(Exists(open_leases), is_in_scope)
+
+
+def build_contract_scope_condition(community_ids: Iterable[UUID]) -> Q:
+    """Match every document but the contracts of leases outside `community_ids`."""
+    return Q(lease=None) | Q(lease__community_id__in=community_ids)
 
 
 def get_documents_due_expiry_notice() -> QuerySet[Document]:

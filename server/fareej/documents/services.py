@@ -17,10 +17,10 @@ from fareej.documents.selectors import get_contract_leases, get_documents_due_ex
 from fareej.leases.models import OPEN_STATUSES, Lease
 from fareej.media.models import MediaContext
 from fareej.media.services import attach_files, detach_files
+from fareej.notifications.reminder_hours import is_reminder_hour
 from fareej.notifications.services.outbox import queue_push
 
 MAX_VALIDITY_YEARS = 20
-EARLIEST_NOTICE_HOUR = 9
 DOCUMENTS_ROUTE = "/documents"
 # Each type as it reads in the middle of a sentence.
 TYPE_NOUNS: dict[str, str] = {
@@ -49,7 +49,7 @@ def submit_document(
         [file_key],
         uploader=user,
         context=MediaContext.DOCUMENT,
-        community_id=None,
+        community_id=lease.community_id if lease else None,
         field="file_key",
     )
     pending_documents = user.documents.filter(type=type, lease=lease, status=DocumentStatus.PENDING)
@@ -93,8 +93,8 @@ def reject_document(*, staff: User, document_id: UUID, reason: str) -> None:
 
 @transaction.atomic
 def push_expiry_notices() -> None:
-    """Notify the owner of each governing document that expires within 30 days, once, by day."""
-    if timezone.localtime().hour < EARLIEST_NOTICE_HOUR:
+    """Notify the owner of each governing document that expires within 30 days, once."""
+    if not is_reminder_hour():
         return
     for document in get_documents_due_expiry_notice().select_for_update(skip_locked=True):
         assert document.expiry_date is not None

@@ -75,6 +75,10 @@ def get_staff_move_ins(staff: User) -> QuerySet[MoveRequest]:
     )
 
 
+def get_move_lease_id(move_request_id: UUID) -> UUID:
+    return MoveRequest.objects.values_list("lease_id", flat=True).get(id=move_request_id)
+
+
 def get_latest_move_in(lease: Lease) -> MoveRequest | None:
     return lease.move_requests.filter(type=MoveType.IN).order_by("created_at").last()
 

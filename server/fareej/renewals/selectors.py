@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
-from django.db.models import Case, QuerySet, Sum, When
+from django.db.models import Case, Exists, OuterRef, Q, QuerySet, Sum, When
 from django.utils import timezone
 
 from fareej.accounts.models import User
@@ -61,6 +61,21 @@ def get_unanswered_offers() -> QuerySet[RenewalOffer]:
         RenewalOffer.objects.filter(lease__status=LeaseStatus.ACTIVE, declined_at=None)
         .exclude(lease__renewals__status=LeaseStatus.RENEWAL_PENDING)
         .exclude(lease__move_requests__status__in=OPEN_MOVE_STATUSES)
+    )
+
+
+def get_due_renewals() -> QuerySet[Lease]:
+    """Return the pending renewals that start today or earlier and need no further decision.
+
+    After a rejection, a second acceptance needs approval, or it would override the rejection.
+    """
+    rejections = Lease.objects.filter(
+        previous_lease=OuterRef("previous_lease"), status=LeaseStatus.REJECTED
+    )
+    return Lease.objects.filter(
+        Q(approved_at__isnull=False) | ~Exists(rejections),
+        status=LeaseStatus.RENEWAL_PENDING,
+        start_date__lte=timezone.localdate(),
     )
 
 

@@ -16,10 +16,17 @@ def test_identity_request_costs_one_query(resident, django_assert_num_queries):
 def test_name_and_mobile_complete_the_profile():
     user = create_user(full_name="", mobile="")
 
+    profile = update_profile(user, fullName="Layla Haddad", mobile="050 123 4567").json()
+
+    assert profile["hasProfile"] is True
+
+
+def test_arabic_name_and_digits_are_accepted():
+    user = create_user(full_name="", mobile="")
+
     profile = update_profile(user, fullName=" ليلى حداد ", mobile="٠٥٠١٢٣٤٥٦٧").json()
 
     assert (profile["fullName"], profile["mobile"]) == ("ليلى حداد", "+971501234567")
-    assert profile["hasProfile"] is True
 
 
 def test_user_without_a_profile_cannot_use_other_endpoints():

@@ -4,6 +4,7 @@ import pytest
 
 from dev.factories.amenities import create_amenity, create_booking, create_closure
 from dev.factories.homes import create_lease, create_unit
+from dev.factories.tenancy import create_scheduled_move_out
 from tests.amenities.helpers import TOMORROW_6PM, get_slots, parse_dubai_time
 from tests.helpers import ApiClient
 
@@ -50,6 +51,12 @@ def test_dates_leave_out_today_after_its_last_slot(amenity, resident, clock):
 
 def test_dates_stop_at_the_end_of_the_lease(amenity, community):
     lease = create_lease(create_unit(community), start_date=date(2026, 1, 13))
+
+    assert get_options(lease.user, amenity)["bookableDates"] == ["2027-01-11", "2027-01-12"]
+
+
+def test_dates_stop_at_a_scheduled_vacating_date(amenity, lease):
+    create_scheduled_move_out(lease, date(2027, 1, 12))
 
     assert get_options(lease.user, amenity)["bookableDates"] == ["2027-01-11", "2027-01-12"]
 

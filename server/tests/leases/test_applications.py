@@ -6,7 +6,11 @@ import pytest
 from dev.factories.applications import create_move_in, pay_deposit
 from dev.factories.homes import create_lease, create_unit
 from dev.factories.news import add_attendees, create_event
+from dev.factories.payments import create_payment
 from dev.factories.people import create_user
+from fareej.accounts.models import User
+from fareej.core.errors import ConflictError
+from fareej.leases.services import applications
 from tests.helpers import ApiClient, run_concurrently
 from tests.leases.helpers import (
     decide_application,
@@ -14,6 +18,7 @@ from tests.leases.helpers import (
     get_status,
     submit_application,
 )
+from tests.payments.helpers import send_event
 
 
 def withdraw_application(lease):
@@ -92,6 +97,21 @@ def test_resident_can_apply_for_another_unit(community, resident):
     assert submit_application(resident, create_unit(community)).status_code == 201
 
 
+def test_former_resident_can_apply_again(unit):
+    former_resident = create_lease(unit, status="ended").user
+
+    assert submit_application(former_resident, unit).status_code == 201
+
+
+def test_user_who_became_staff_during_the_request_cannot_apply(unit, prospect):
+    User.objects.filter(id=prospect.id).update(role="staff")
+
+    with pytest.raises(ConflictError, match="Staff accounts can't rent"):
+        applications.submit_application(
+            user=prospect, unit_id=unit.id, start_date=date(2027, 2, 1), instalments=4, occupants=1
+        )
+
+
 def test_staff_cannot_apply(unit, staff):
     assert submit_application(staff, unit).status_code == 403
 
@@ -166,6 +186,16 @@ def test_paid_deposit_blocks_withdrawal(approved_lease):
     pay_deposit(approved_lease)
 
     assert withdraw_application(approved_lease).json()["code"] == "deposit_paid"
+
+
+def test_deposit_that_arrives_after_a_withdrawal_is_refunded(approved_lease):
+    payment = create_payment(approved_lease.charges.get(kind="deposit"))
+    send_event(payment, "processing")
+    withdraw_application(approved_lease)
+
+    send_event(payment, "succeeded")
+
+    assert list(approved_lease.refunds.values_list("amount", flat=True)) == [6_000_00]
 
 
 def test_active_lease_cannot_be_withdrawn(lease):

@@ -29,12 +29,19 @@ def test_unpaid_approval_is_cancelled_after_the_deadline(approved_lease, clock, 
     assert get_status(approved_lease) == "cancelled"
 
 
-def test_expiry_voids_the_charges_and_releases_the_unit(approved_lease, clock):
+def test_expiry_voids_the_charges(approved_lease, clock):
     clock.move_to(DEPOSIT_DEADLINE)
 
     expire_unpaid_approvals()
 
     assert get_charge_statuses(approved_lease) == {"void"}
+
+
+def test_expiry_releases_the_unit(approved_lease, clock):
+    clock.move_to(DEPOSIT_DEADLINE)
+
+    expire_unpaid_approvals()
+
     assert get_status(approved_lease.unit) == "available"
 
 

@@ -211,8 +211,11 @@ class TenancyMachine(RuleBasedStateMachine):
                 preview = build_settlement(
                     lease=move_out.lease, vacating_date=vacating_date, deductions=[]
                 )
-                completion.complete_move_out(
-                    **decision, deductions=[], expected_balance=preview.balance
+                attempt(
+                    completion.complete_move_out,
+                    **decision,
+                    deductions=[],
+                    expected_balance=preview.balance,
                 )
 
     @invariant()

@@ -7,7 +7,7 @@ from django.utils import timezone
 from dev.factories.amenities import create_amenity, create_booking
 from dev.factories.homes import create_lease, create_unit
 from dev.factories.news import add_attendees, create_event
-from dev.factories.payments import create_fee_charge, create_ledger
+from dev.factories.payments import create_fee_charge, create_ledger, create_payment
 from dev.factories.tenancy import create_move_out, create_scheduled_move_out
 from fareej.notifications.models import Channel
 from tests.conftest import NOW
@@ -18,6 +18,7 @@ from tests.move_outs.helpers import (
     get_move_out,
     preview_settlement,
 )
+from tests.payments.helpers import send_event
 
 REPAINTING = [{"description": "Repainting", "amount": 500_00}]
 DAY_100 = date(2027, 1, 10)
@@ -190,6 +191,31 @@ def test_balance_that_changed_after_the_preview_is_refused(staff, lease, move_ou
     assert response.json()["code"] == "settlement_changed"
 
 
+def test_processing_payment_blocks_completion(staff, lease, move_out):
+    send_event(create_payment(create_fee_charge(lease)), "processing")
+
+    assert complete_move_out(staff, move_out).json()["code"] == "payment_in_progress"
+
+
+def test_payment_that_arrives_after_the_settlement_is_refunded(staff, lease, move_out):
+    fee = create_fee_charge(lease, amount=80_00)
+    payment = create_payment(fee)
+    complete_move_out(staff, move_out)
+
+    send_event(payment, "succeeded")
+
+    assert list(fee.refunds.values_list("amount", flat=True)) == [80_00]
+
+
+def test_settlement_leaves_the_charges_of_another_home(community, staff, lease, move_out):
+    other_fee = create_fee_charge(create_lease(create_unit(community), user=lease.user))
+
+    complete_move_out(staff, move_out)
+
+    other_fee.refresh_from_db()
+    assert other_fee.status == "due"
+
+
 def test_unscheduled_move_out_cannot_be_completed(staff, lease):
     response = complete_move_out(staff, create_move_out(lease))
 
@@ -210,3 +236,15 @@ def test_simultaneous_completions_create_one_refund(staff, lease, move_out):
     responses = run_concurrently([partial(complete_move_out, staff, move_out)] * 6)
 
     assert sorted(response.status_code for response in responses) == [200] + [409] * 5
+
+
+@pytest.mark.django_db(transaction=True)
+def test_simultaneous_completions_of_two_homes_cancel_bookings(community, staff, lease, move_out):
+    other_lease = create_lease(create_unit(community), user=lease.user)
+    move_outs = [move_out, create_scheduled_move_out(other_lease, DAY_100)]
+    booking = create_booking(create_amenity(community), lease.user, NOW + timedelta(days=2))
+
+    run_concurrently([partial(complete_move_out, staff, move_out) for move_out in move_outs])
+
+    booking.refresh_from_db()
+    assert booking.status == "cancelled"

@@ -1,3 +1,4 @@
+from functools import partial
 from uuid import uuid4
 
 import pytest
@@ -6,7 +7,7 @@ from dev.factories.homes import create_lease, create_unit
 from dev.factories.payments import create_fee_charge, create_ledger, pay_charge
 from dev.factories.people import create_staff
 from fareej.decisions.models import Decision
-from tests.helpers import ApiClient, get_push_titles, get_queued_pushes
+from tests.helpers import ApiClient, get_push_titles, get_queued_pushes, run_concurrently
 from tests.payments.helpers import get_charge
 
 FEE = {"amount": 150_00, "description": "Access card", "dueDate": "2027-01-20"}
@@ -61,6 +62,25 @@ def test_application_takes_no_fee(staff, community):
     application = create_lease(create_unit(community), status="applied")
 
     assert add_fee(staff, application).json()["code"] == "lease_not_billable"
+
+
+def test_deleted_account_takes_no_fee(staff, community):
+    lease = create_lease(create_unit(community), status="ended")
+    ApiClient(lease.user).delete("/me")
+
+    assert add_fee(staff, lease).json()["code"] == "account_deleted"
+
+
+@pytest.mark.django_db(transaction=True)
+@pytest.mark.parametrize("trial_index", range(3))
+def test_simultaneous_fee_and_account_deletion_admit_one(staff, community, trial_index):
+    lease = create_lease(create_unit(community), status="ended")
+
+    responses = run_concurrently(
+        [partial(add_fee, staff, lease), partial(ApiClient(lease.user).delete, "/me")]
+    )
+
+    assert [response.status_code for response in responses] in ([201, 409], [409, 204])
 
 
 def test_staff_of_another_community_cannot_add_a_fee(lease, other_community):

@@ -121,6 +121,15 @@ def test_reminder_is_pushed_once_when_the_window_opens(community, clock, elapsed
     assert get_push_titles(lease.user) == ["You can now renew your lease"] * push_count
 
 
+def test_reminder_is_not_pushed_at_night(community, clock):
+    lease = create_offer(create_ending_lease(community, days_left=100)).lease
+    clock.shift(timedelta(days=9, hours=12))
+
+    push_renewal_reminders()
+
+    assert get_push_titles(lease.user) == []
+
+
 def test_offer_sent_inside_the_window_has_no_reminder(offered_lease):
     push_renewal_reminders()
 

@@ -83,3 +83,38 @@ def test_renewal_after_the_end_date_is_backdated_and_starts_at_once(community):
 
     renewal = get_lease(lease.renewals.get())["lease"]
     assert (renewal["status"], renewal["startDate"]) == ("active", "2027-01-08")
+
+
+@pytest.fixture
+def second_renewal(staff, ending_lease, renewal):
+    """The renewal that the resident accepted after staff had rejected `renewal`."""
+    reject_renewal(staff, renewal)
+    accept_offer(ending_lease)
+    return ending_lease.renewals.get(status="renewal_pending")
+
+
+def test_renewal_after_a_rejection_does_not_start_unreviewed(ending_lease, second_renewal, clock):
+    clock.move_to(ROLLOVER_TIME)
+
+    activate_due_renewals()
+
+    assert get_statuses(ending_lease, second_renewal) == ["active", "renewal_pending"]
+
+
+def test_late_acceptance_does_not_override_a_rejection(staff, ending_lease, renewal, clock):
+    reject_renewal(staff, renewal)
+    clock.move_to(ROLLOVER_TIME)
+
+    detail = accept_offer(ending_lease).json()
+
+    assert (detail["lease"]["status"], detail["renewal"]["status"]) == ("active", "renewal_pending")
+
+
+def test_approval_after_the_start_date_starts_the_renewal(
+    staff, ending_lease, second_renewal, clock
+):
+    clock.move_to(ROLLOVER_TIME + timedelta(days=2))
+
+    approve_renewal(staff, second_renewal)
+
+    assert get_statuses(ending_lease, second_renewal) == ["ended", "active"]

@@ -31,10 +31,15 @@ def upload_photos(user, count):
     return [str(photo.id) for photo in photos]
 
 
-def test_new_ticket_is_open_and_starts_its_timeline(lease):
+def test_new_ticket_is_open_for_the_unit_of_its_lease(lease):
     ticket = submit_ticket(lease).json()
 
     assert (ticket["status"], ticket["unitCode"]) == ("open", "B-1204")
+
+
+def test_new_ticket_starts_its_timeline(lease):
+    ticket = submit_ticket(lease).json()
+
     assert [event["status"] for event in ticket["events"]] == ["open"]
 
 

@@ -10,6 +10,7 @@ from django.db.models import Exists, ExpressionWrapper, F, OuterRef, QuerySet, S
 from django.db.models.functions import Coalesce
 
 from fareej.documents.models import Document, DocumentStatus
+from fareej.documents.selectors import build_contract_scope_condition
 from fareej.enquiries.models import Enquiry, EnquiryStatus
 from fareej.leases.models import (
     OPEN_MOVE_STATUSES,
@@ -49,7 +50,7 @@ def build_queue_sources(community_ids: list[UUID], today: date) -> dict[QueueKin
     )
     return {
         QueueKind.APPLICATION: _build_application_source(leases),
-        QueueKind.DOCUMENT: _build_document_source(leases),
+        QueueKind.DOCUMENT: _build_document_source(leases, community_ids),
         QueueKind.MOVE_IN: _build_move_source(moves, MoveType.IN),
         QueueKind.MOVE_OUT: _build_move_source(moves, MoveType.OUT),
         QueueKind.RENEWAL_OFFER: _build_renewal_offer_source(leases, today),
@@ -63,12 +64,19 @@ def _build_application_source(leases: QuerySet[Lease]) -> QueueSource:
     return QueueSource(leases.filter(status=LeaseStatus.APPLIED), {"date": F("start_date")})
 
 
-def _build_document_source(leases: QuerySet[Lease]) -> QueueSource:
+def _build_document_source(leases: QuerySet[Lease], community_ids: list[UUID]) -> QueueSource:
     owner_leases = leases.filter(status__in=OPEN_STATUSES, user_id=OuterRef("user_id"))
-    return QueueSource(
-        Document.objects.filter(Exists(owner_leases), status=DocumentStatus.PENDING),
-        {"item_unit_id": Subquery(owner_leases.values("unit_id")[:1]), "document_type": F("type")},
+    documents = Document.objects.filter(
+        Exists(owner_leases),
+        build_contract_scope_condition(community_ids),
+        status=DocumentStatus.PENDING,
     )
+    unit_id = Coalesce(
+        "lease__unit_id",
+        Subquery(owner_leases.values("unit_id")[:1]),
+        output_field=models.UUIDField(),
+    )
+    return QueueSource(documents, {"item_unit_id": unit_id, "document_type": F("type")})
 
 
 def _build_move_source(moves: QuerySet[MoveRequest], move_type: MoveType) -> QueueSource:

@@ -6,7 +6,7 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
-from fareej.accounts.models import User
+from fareej.accounts.models import Role, User
 from fareej.accounts.services.locks import lock_user
 from fareej.communities.models import Unit, UnitStatus
 from fareej.core.errors import ConflictError, InvalidInputError
@@ -43,7 +43,9 @@ def submit_application(
     *, user: User, unit_id: UUID, start_date: date, instalments: int, occupants: int
 ) -> Lease:
     """Reserve the unit for `user`. A repeat of the same application returns the first."""
-    lock_user(user.id)
+    # An administrator can grant the staff role between the view's check and the lock.
+    if lock_user(user.id).role == Role.STAFF:
+        raise ConflictError("staff_account", "Staff accounts can't rent. Use a personal account.")
     unit = lock_unit(unit_id)
     if open_lease := get_open_application(user):
         if _get_terms(open_lease) == (unit_id, start_date, instalments, occupants):

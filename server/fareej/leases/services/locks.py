@@ -1,7 +1,14 @@
 from uuid import UUID
 
+from fareej.accounts.models import User
 from fareej.communities.models import Unit
 from fareej.leases.models import Lease, MoveRequest
+from fareej.leases.selectors import get_move_lease_id
+
+
+def lock_tenant(lease_id: UUID) -> User:
+    """Lock the lease's user, who may have deleted the account. Call it before `lock_lease`."""
+    return User.objects.select_for_update(of=["self"], no_key=True).get(leases=lease_id)
 
 
 def lock_unit(unit_id: UUID) -> Unit:
@@ -18,5 +25,4 @@ def lock_lease(lease_id: UUID) -> Lease:
 
 def lock_move_request(move_request_id: UUID) -> MoveRequest:
     """Lock the request's lease, which guards every write to its move requests."""
-    lease_id = MoveRequest.objects.values_list("lease_id", flat=True).get(id=move_request_id)
-    return lock_lease(lease_id).move_requests.get(id=move_request_id)
+    return lock_lease(get_move_lease_id(move_request_id)).move_requests.get(id=move_request_id)

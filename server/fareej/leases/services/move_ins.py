@@ -5,7 +5,6 @@ from django.db import transaction
 from django.utils import timezone
 
 from fareej.accounts.models import User
-from fareej.accounts.services.locks import lock_user
 from fareej.core.errors import ConflictError, InvalidInputError
 from fareej.core.formatting import format_date
 from fareej.decisions.models import DecisionAction
@@ -18,8 +17,8 @@ from fareej.leases.models import (
     MoveStatus,
     MoveType,
 )
-from fareej.leases.selectors import get_key_collection_window, is_deposit_paid
-from fareej.leases.services.locks import lock_lease, lock_move_request
+from fareej.leases.selectors import get_key_collection_window, get_move_lease_id, is_deposit_paid
+from fareej.leases.services.locks import lock_lease, lock_move_request, lock_tenant
 from fareej.leases.services.notifications import notify_lease_decision, send_lease_hint
 from fareej.leases.services.transitions import (
     activate_lease,
@@ -84,7 +83,7 @@ def hand_over_keys(*, staff: User, move_request_id: UUID, is_early_confirmed: bo
 
     A handover before the lease's `start_date` requires `is_early_confirmed`.
     """
-    tenant = lock_user(Lease.objects.get(move_requests=move_request_id).user_id)
+    tenant = lock_tenant(get_move_lease_id(move_request_id))
     move_in = _lock_move_in(move_request_id, expected_statuses=OPEN_MOVE_STATUSES)
     lease = move_in.lease
     if move_in.status != MoveStatus.SCHEDULED:

@@ -12,7 +12,7 @@ from fareej.core.formatting import format_amount, format_date
 from fareej.decisions.models import DecisionAction
 from fareej.decisions.services import build_already_decided_error, record_decision
 from fareej.leases.models import LeaseStatus
-from fareej.leases.services.locks import lock_lease
+from fareej.leases.services.locks import lock_lease, lock_tenant
 from fareej.payments.models import Charge, ChargeKind, ChargeStatus
 from fareej.payments.provider import MIN_PAYMENT_AMOUNT
 from fareej.payments.services import ledger
@@ -35,12 +35,13 @@ def add_fee(
     today = timezone.localdate()
     if not today <= due_date <= today + MAX_FEE_LEAD_TIME:
         raise InvalidInputError("due_date", "Choose a date from today to a year ahead.")
+    tenant = lock_tenant(lease_id)
     lease = lock_lease(lease_id)
     if lease.status not in FEE_LEASE_STATUSES:
         raise ConflictError(
             "lease_not_billable", "A fee can be added only to an approved, active or ended lease."
         )
-    if not lease.user.is_active:
+    if not tenant.is_active:
         raise ConflictError("account_deleted", "This tenant has deleted their account.")
     fee = ledger.create_fee(lease=lease, amount=amount, description=description, due_date=due_date)
     record_decision(subject=fee, staff=staff, action=DecisionAction.CREATED, reason=description)

@@ -25,8 +25,8 @@ from fareej.payments.provider import (
     get_payment_provider,
 )
 from fareej.payments.selectors import build_awaiting_deposit_condition
+from fareej.payments.services.ledger import clear_charge_failure
 from fareej.payments.services.locks import lock_charge
-from fareej.payments.services.notifications import send_charge_hint
 
 logger = logging.getLogger(__name__)
 
@@ -115,11 +115,7 @@ def _save_payment(*, charge_id: UUID, provider_ref: str) -> None:
 def _begin_attempt(locked_charge: Charge) -> None:
     """Check the charge again, since it can change during the provider call."""
     _check_charge_payable(locked_charge)
-    if locked_charge.failed_at:
-        locked_charge.failure_message = ""
-        locked_charge.failed_at = None
-        locked_charge.save(update_fields=["failure_message", "failed_at"])
-        send_charge_hint(locked_charge.lease)
+    clear_charge_failure(locked_charge)
 
 
 @transaction.atomic

@@ -6,8 +6,13 @@ from fareej.accounts.models import User
 from fareej.decisions.models import DecisionAction
 from fareej.decisions.services import build_already_decided_error, record_decision
 from fareej.payments.models import Payment
+from fareej.payments.services.ledger import clear_charge_failure
 from fareej.payments.services.locks import lock_charge
-from fareej.payments.services.notifications import send_charge_hint
+from fareej.payments.services.notifications import (
+    describe_charge,
+    push_about_charge,
+    send_charge_hint,
+)
 
 
 @transaction.atomic
@@ -27,4 +32,10 @@ def clear_payment_flag(*, payment_id: UUID, staff: User, reason: str) -> None:
     )
     payment.flag_reason = ""
     payment.save(update_fields=["flag_reason"])
+    clear_charge_failure(charge)
+    push_about_charge(
+        charge,
+        title="We've sorted out your payment",
+        body=f"{describe_charge(charge)}. We're returning the amount that didn't match.",
+    )
     send_charge_hint(charge.lease)

@@ -47,6 +47,14 @@ def record_prior_payment(*, charge: Charge) -> None:
     send_charge_hint(charge.lease)
 
 
+def clear_charge_failure(charge: Charge) -> None:
+    if charge.failed_at:
+        charge.failure_message = ""
+        charge.failed_at = None
+        charge.save(update_fields=["failure_message", "failed_at"])
+        send_charge_hint(charge.lease)
+
+
 def flag_paid_charges_for_refund(*, lease: Lease, reason: str) -> None:
     for charge in lease.charges.filter(status=ChargeStatus.PAID):
         lease.refunds.create(charge=charge, amount=charge.amount, reason=reason)

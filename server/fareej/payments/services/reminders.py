@@ -5,13 +5,13 @@ from django.db import transaction
 from django.db.models import F
 from django.utils import timezone
 
+from fareej.notifications.reminder_hours import is_reminder_hour
 from fareej.payments.models import Charge, ChargeStatus
 from fareej.payments.selectors import build_awaiting_deposit_condition
 from fareej.payments.services.notifications import describe_charge, push_about_charge
 
 # Each reminder's number and its offset from the due date, latest first.
 REMINDER_OFFSETS = {3: timedelta(days=3), 2: timedelta(), 1: timedelta(days=-7)}
-SENDING_HOURS = range(9, 21)
 
 
 def send_due_reminders() -> None:
@@ -20,14 +20,13 @@ def send_due_reminders() -> None:
     A reminder dated on or before the charge's creation is not sent, since the tenant has just
     been told of the charge.
     """
-    now = timezone.localtime()
-    if now.hour not in SENDING_HOURS:
+    if not is_reminder_hour():
         return
     for number, offset in REMINDER_OFFSETS.items():
         charges = Charge.objects.filter(
             status=ChargeStatus.DUE,
             reminder_number__lt=number,
-            due_date__lte=now.date() - offset,
+            due_date__lte=timezone.localdate() - offset,
             created_at__date__lt=F("due_date") + offset,
         ).exclude(build_awaiting_deposit_condition())
         for charge_id in charges.values_list("id", flat=True):

@@ -13,6 +13,7 @@ from fareej.decisions.models import DecisionAction
 from fareej.decisions.services import build_already_decided_error, record_decision
 from fareej.leases.services.locks import lock_lease
 from fareej.leases.services.notifications import notify_lease_decision
+from fareej.notifications.reminder_hours import is_reminder_hour
 from fareej.notifications.services.outbox import queue_push
 from fareej.renewals.models import RenewalOffer
 from fareej.renewals.selectors import get_offer, get_unanswered_offers
@@ -60,6 +61,8 @@ def revise_offer(*, staff: User, lease_id: UUID, annual_rent: int) -> None:
 
 def push_renewal_reminders() -> None:
     """Tell each resident whose offer came before the renewal window that they can now answer."""
+    if not is_reminder_hour():
+        return
     latest_end_date = timezone.localdate() + RENEWAL_WINDOW
     offers = get_unanswered_offers().filter(
         lease__end_date__range=(latest_end_date - REMINDER_CATCH_UP, latest_end_date)

@@ -16,7 +16,7 @@ from fareej.leases.services.transitions import mark_lease_cancelled
 from fareej.renewals.models import RenewalOffer
 from fareej.renewals.selectors import get_offer
 from fareej.renewals.services.checks import check_lease_renewable
-from fareej.renewals.services.rollover import activate_renewal
+from fareej.renewals.services.rollover import activate_renewal_if_due
 from fareej.renewals.terms import calculate_next_term
 from fareej.renewals.windows import get_renewal_window_start_date
 
@@ -39,8 +39,7 @@ def accept_offer(*, lease_id: UUID, instalments: int, expected_annual_rent: int)
     offer.declined_at = None
     offer.save(update_fields=["declined_at"])
     renewal = _create_renewal(lease, annual_rent=offer.annual_rent, instalments=instalments)
-    if renewal.start_date <= timezone.localdate():
-        activate_renewal(renewal_id=renewal.id)
+    activate_renewal_if_due(renewal_id=renewal.id)
     send_lease_hint(lease)
     return renewal
 

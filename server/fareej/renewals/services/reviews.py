@@ -15,6 +15,7 @@ from fareej.leases.services.notifications import notify_lease_decision
 from fareej.leases.services.transitions import mark_lease_rejected
 from fareej.payments.services.ledger import create_rent_charges
 from fareej.renewals.selectors import get_previous_lease
+from fareej.renewals.services.rollover import activate_renewal_if_due
 
 
 @transaction.atomic
@@ -30,6 +31,7 @@ def approve_renewal(*, staff: User, renewal_id: UUID) -> None:
         body=f"Your new lease at {renewal.unit} starts on {format_date(renewal.start_date)}.",
         route=renewal.route,
     )
+    activate_renewal_if_due(renewal_id=renewal.id)
 
 
 @transaction.atomic

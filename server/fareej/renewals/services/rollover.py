@@ -3,29 +3,25 @@
 from uuid import UUID
 
 from django.db import transaction
-from django.utils import timezone
 
 from fareej.core.formatting import format_date
-from fareej.leases.models import Lease, LeaseStatus
+from fareej.leases.models import LeaseStatus
 from fareej.leases.services.locks import lock_lease
 from fareej.leases.services.notifications import notify_lease_decision
 from fareej.payments.services.ledger import create_rent_charges
-from fareej.renewals.selectors import get_previous_lease
+from fareej.renewals.selectors import get_due_renewals, get_previous_lease
 
 
 def activate_due_renewals() -> None:
-    renewals = Lease.objects.filter(
-        status=LeaseStatus.RENEWAL_PENDING, start_date__lte=timezone.localdate()
-    )
-    for renewal_id in renewals.values_list("id", flat=True):
-        activate_renewal(renewal_id=renewal_id)
+    for renewal_id in get_due_renewals().values_list("id", flat=True):
+        activate_renewal_if_due(renewal_id=renewal_id)
 
 
 @transaction.atomic
-def activate_renewal(*, renewal_id: UUID) -> None:
+def activate_renewal_if_due(*, renewal_id: UUID) -> None:
     # Both leases have one unit, so its lock covers the previous lease too.
     renewal = lock_lease(renewal_id)
-    if renewal.status != LeaseStatus.RENEWAL_PENDING:
+    if not get_due_renewals().filter(id=renewal_id).exists():
         return
     previous_lease = get_previous_lease(renewal)
     previous_lease.status = LeaseStatus.ENDED
