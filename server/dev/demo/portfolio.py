@@ -123,8 +123,16 @@ def _create_units(community: Community, exterior_photo: str, codes: list[str]) -
             annual_rent=(rent + rent_step + 1_000 * index) * 100,
             max_instalments=max_instalments,
             available_from_date=timezone.localdate() + timedelta(days=[-20, -3, 21][index % 3]),
-            photo_keys=[_store_unit_photo(name) for name in [*photos, exterior_photo]],
+            photo_keys=[_store_unit_photo(name) for name in _order_photos(photos, exterior_photo)],
         )
+
+
+def _order_photos(interior_photos: list[str], exterior_photo: str) -> list[str]:
+    """Rotate the cover, so that homes of one layout do not look alike in a list."""
+    photos = [*interior_photos, exterior_photo]
+    covers = [name for name in photos if name != "bathroom-1"]
+    cover = covers[Unit.objects.count() // len(LAYOUTS) % len(covers)]
+    return [cover, *(name for name in photos if name != cover)]
 
 
 @cache
