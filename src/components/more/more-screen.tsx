@@ -78,6 +78,8 @@ function MenuRow({ href, pill, ...rowProps }: MenuRowProps) {
       {...rowProps}
       trailing={pill && <Pill {...pill} />}
       trailingLabel={pill?.label}
+      // On a narrow phone the title, a pill and a chevron do not fit on one line.
+      hasChevron={!pill}
       onPress={() => router.push(href)}
     />
   );

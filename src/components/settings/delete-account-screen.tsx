@@ -11,6 +11,7 @@ import { WriteButton } from '@/components/ui/button';
 import { CardList } from '@/components/ui/card';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { ListRow } from '@/components/ui/list-row';
+import { Column } from '@/components/ui/stack';
 import { StateView } from '@/components/ui/state-view';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useSignOut } from '@/hooks/use-sign-out';
@@ -52,7 +53,7 @@ export function DeleteAccountScreen() {
             {blockers.length === 0 ? (
               <Consequences />
             ) : (
-              <>
+              <Column>
                 <StateView
                   icon={Hourglass}
                   tone="warning"
@@ -60,7 +61,7 @@ export function DeleteAccountScreen() {
                   message="You can delete your account once everything below is done."
                 />
                 <DeletionBlockers blockers={blockers} />
-              </>
+              </Column>
             )}
           </ScrollContent>
         )}
