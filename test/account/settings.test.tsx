@@ -1,13 +1,16 @@
 import { fireEvent } from 'expo-router/testing-library';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { api, buildErrorBody, getSentBodies } from '../support/api';
 import { createFakeAdapters } from '../support/fake-adapters';
 import { advanceTime, pressControl, renderApp, screen, setOffline } from '../support/render-app';
 import { RESIDENT } from '../support/users';
 
+// Testing Library's role query and `toBeChecked` recognise only iOS's native switch.
+const SWITCH_VALUE_PROP = Platform.OS === 'android' ? 'on' : 'value';
+
 async function turnOffNewPosts() {
-  fireEvent(await screen.findByRole('switch', { name: 'New posts' }), 'valueChange', false);
+  fireEvent(await screen.findByLabelText('New posts'), 'valueChange', false);
   await advanceTime(0);
 }
 
@@ -45,7 +48,7 @@ test('the switch returns to on when muting fails', async () => {
 
   await turnOffNewPosts();
 
-  expect(screen.getByRole('switch', { name: 'New posts' })).toBeChecked();
+  expect(screen.getByLabelText('New posts')).toHaveProp(SWITCH_VALUE_PROP, true);
 });
 
 test('signing out works offline', async () => {
