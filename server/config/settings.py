@@ -109,7 +109,13 @@ DATA_UPLOAD_MAX_MEMORY_SIZE = 256 * 1024
 
 # PostgreSQL and Redis
 DATABASES = {"default": {**env.db("DATABASE_URL"), "CONN_MAX_AGE": 600, "CONN_HEALTH_CHECKS": True}}
-DATABASES["default"].setdefault("OPTIONS", {}).setdefault("connect_timeout", 5)
+DATABASES["default"]["OPTIONS"] = {
+    "connect_timeout": 5,
+    # Compiling a query or starting parallel workers takes longer than any of the API's queries.
+    # The default `random_page_cost` of 4 assumes spinning disks, and favours table scans.
+    "options": "-c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1",
+    **DATABASES["default"].get("OPTIONS", {}),
+}
 # Rate limits use this cache. It is in PostgreSQL so that requests do not depend on Redis.
 CACHES = {
     "default": {
@@ -161,7 +167,7 @@ if S3_BUCKET:
 REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["rest_framework_simplejwt.authentication.JWTAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["fareej.core.permissions.HasProfile"],
-    "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
+    "DEFAULT_RENDERER_CLASSES": ["fareej.core.json_renderer.JsonRenderer"],
     "DEFAULT_PARSER_CLASSES": ["fareej.core.json_parser.JsonParser"],
     "DEFAULT_PAGINATION_CLASS": "fareej.core.pagination.PagePagination",
     "DEFAULT_FILTER_BACKENDS": ["django_filters.rest_framework.DjangoFilterBackend"],

@@ -53,6 +53,8 @@ class User(BaseModel, AbstractBaseUser, PermissionsMixin):
 
     class Meta:
         indexes = [
+            # Counting an audience reads only this index.
+            models.Index(fields=["id"], include=["is_news_muted"], name="user_news_muted"),
             GinIndex(OpClass(Upper("full_name"), name="gin_trgm_ops"), name="user_name_search"),
             GinIndex(OpClass("mobile", name="gin_trgm_ops"), name="user_mobile_search"),
         ]

@@ -73,6 +73,8 @@ class Unit(BaseModel):
             ),
             models.Index(
                 fields=["community", "annual_rent", "id"],
+                # With these, counting the matches of any filter reads only this index.
+                include=["bedrooms", "available_from_date"],
                 condition=IS_AVAILABLE,
                 name="unit_community_rent",
             ),

@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from django.db.models import QuerySet
@@ -7,6 +8,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from fareej.core.long_lists import LongListMixin
 from fareej.core.permissions import IsCustomer, IsStaff
 from fareej.core.requests import get_user, parse_query
 from fareej.dashboard.selectors.home import get_home
@@ -20,6 +22,7 @@ from fareej.dashboard.serializers.tenancies import (
     TenancySummarySerializer,
 )
 from fareej.leases.models import Lease
+from fareej.leases.selectors import get_staff_leases
 
 
 class HomeView(APIView):
@@ -49,12 +52,15 @@ class QueueView(APIView):
         operation_id="searchTenancies", tags=["dashboard"], parameters=[TenancyQuerySerializer]
     )
 )
-class TenancySearchView(ListAPIView[Lease]):
+class TenancySearchView(LongListMixin[Lease], ListAPIView[Lease]):
     queryset = Lease.objects.none()
     permission_classes = [IsStaff]
     serializer_class = TenancySummarySerializer
 
     def get_queryset(self) -> QuerySet[Lease]:
+        return get_staff_leases(get_user(self.request)).select_related("unit__community", "user")
+
+    def filter_queryset(self, queryset: QuerySet[Any, Any]) -> QuerySet[Any, Any]:
         query = parse_query(self.request, TenancyQuerySerializer)
         return search_tenancies(get_user(self.request), query["search"])
 

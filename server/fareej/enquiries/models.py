@@ -33,7 +33,7 @@ class Enquiry(BaseModel):
         verbose_name_plural = "enquiries"
         indexes = [
             models.Index(
-                fields=["community", "status", "-last_message_at"], name="enquiry_community"
+                fields=["community", "status", "-last_message_at", "id"], name="enquiry_community"
             ),
             models.Index(
                 fields=["last_message_at"],

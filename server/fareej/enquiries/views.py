@@ -8,6 +8,7 @@ from rest_framework.viewsets import ReadOnlyModelViewSet
 from fareej.conversations.schema import describe_message_creation, describe_message_list
 from fareej.conversations.serializers import MessageSerializer, NewMessageSerializer
 from fareej.core.idempotency import IDEMPOTENCY_KEY, create_once
+from fareej.core.long_lists import LongListMixin
 from fareej.core.pagination import build_page_response
 from fareej.core.permissions import IsCustomer, IsStaff
 from fareej.core.requests import get_user, parse_body
@@ -91,7 +92,7 @@ class EnquiryViewSet(BaseEnquiryViewSet):
     list=extend_schema(operation_id="listStaffEnquiries"),
     retrieve=extend_schema(operation_id="getStaffEnquiry"),
 )
-class StaffEnquiryViewSet(BaseEnquiryViewSet):
+class StaffEnquiryViewSet(LongListMixin[Enquiry], BaseEnquiryViewSet):
     """The enquiries of the caller's communities."""
 
     permission_classes = [IsStaff]

@@ -71,7 +71,12 @@ class Lease(BaseModel):
             ),
         ]
         indexes = [
-            models.Index(fields=["community", "status", "end_date"], name="lease_community_status"),
+            # The included columns spare the Queue and the tenancy search a read of each row.
+            models.Index(
+                fields=["community", "status", "end_date"],
+                include=["id", "user", "unit"],
+                name="lease_community_status",
+            ),
             models.Index(
                 fields=["community", "created_at"],
                 condition=Q(status__in=[LeaseStatus.APPLIED, LeaseStatus.RENEWAL_PENDING]),

@@ -13,7 +13,9 @@ from fareej.core.requests import get_user
 class CommunityListView(APIView):
     @extend_schema(operation_id="listCommunities", responses=CommunitySerializer(many=True))
     def get(self, request: Request) -> Response:
-        return Response(CommunitySerializer(Community.objects.order_by("name"), many=True).data)
+        # The list is not paged, so it skips the cost of a model instance and a serializer per row.
+        communities = Community.objects.order_by("name").values(*CommunitySerializer.Meta.fields)
+        return Response(list(communities))
 
 
 class StaffCommunityListView(APIView):

@@ -50,7 +50,7 @@ class UnitViewSet(ReadOnlyModelViewSet[Unit]):
     @action(["get"], detail=False, url_path="counts", pagination_class=None)
     def list_counts(self, request: Request) -> Response:
         counts = count_units_by_community(self.filter_queryset(self.get_queryset()))
-        return Response(serializers.UnitCountSerializer(counts, many=True).data)
+        return Response(list(counts))
 
     @extend_schema(
         operation_id="previewSchedule",

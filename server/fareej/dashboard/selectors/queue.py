@@ -1,8 +1,9 @@
 from dataclasses import dataclass
+from operator import itemgetter
 from typing import Any
 from uuid import UUID
 
-from django.db.models import CharField, Count, DateField, F, Value
+from django.db.models import CharField, Count, DateField, F, Value, Window
 from django.db.models.functions import Cast
 from django.utils import timezone
 
@@ -47,35 +48,35 @@ def get_queue_page(
         if community_id in (None, assigned_id)
     ]
     sources = build_queue_sources(community_ids, timezone.localdate())
-    counts = _count_items(sources)
-    listed_sources = {key: sources[key] for key in counts if kind in (None, key)}
-    count = sum(counts[key] for key in listed_sources)
     offset = (page - 1) * PAGE_SIZE
+    listed_kinds = [kind] if kind else list(sources)
+    items = _get_oldest_items(sources, listed_kinds, offset + PAGE_SIZE)
+    counts = {item["kind"]: item["kind_count"] for item in items}
+    count = sum(counts.get(key, 0) for key in listed_kinds)
+    listed_items = [item for item in items if item["kind"] in listed_kinds]
     return QueuePage(
         count=count,
         next_page=page + 1 if offset + PAGE_SIZE < count else None,
-        results=_get_items(listed_sources, offset) if offset < count else [],
-        kind_counts=[{"kind": key, "count": value} for key, value in counts.items()],
+        results=_add_names(listed_items[offset : offset + PAGE_SIZE]),
+        kind_counts=[{"kind": key, "count": counts[key]} for key in sources if key in counts],
     )
 
 
-def _count_items(sources: Sources) -> dict[QueueKind, int]:
-    """Count every source in one query, and omit the empty ones."""
+def _get_oldest_items(sources: Sources, kinds: list[QueueKind], limit: int) -> list[QueueItem]:
+    """Return the oldest `limit` items of each of `kinds`, and one item of each other kind.
+
+    Each item carries its kind's total, so one query gives both the page and the counts.
+    """
     first, *rest = (
-        source.records.values(kind=Value(kind)).annotate(item_count=Count("*"))
+        source.records.values(
+            "id",
+            kind=Value(kind),
+            kind_count=Window(Count("*")),
+            **DEFAULT_COLUMNS | source.columns,
+        ).order_by("waiting_since", "id")[: limit if kind in kinds else 1]
         for kind, source in sources.items()
     )
-    counts = {row["kind"]: row["item_count"] for row in first.union(*rest, all=True)}
-    return {kind: counts[kind] for kind in sources if counts.get(kind)}
-
-
-def _get_items(sources: Sources, offset: int) -> list[QueueItem]:
-    first, *rest = (
-        source.records.values("id", kind=Value(kind), **DEFAULT_COLUMNS | source.columns)
-        for kind, source in sources.items()
-    )
-    rows = first.union(*rest, all=True).order_by("waiting_since", "id")
-    return _add_names(list(rows[offset : offset + PAGE_SIZE]))
+    return sorted(first.union(*rest, all=True), key=itemgetter("waiting_since", "id"))
 
 
 def _add_names(rows: list[QueueItem]) -> list[QueueItem]:

@@ -6,6 +6,7 @@ from uuid import UUID
 from django.db.models import OuterRef, Q, QuerySet, Subquery
 
 from fareej.accounts.models import User
+from fareej.communities.selectors import get_staff_community_ids
 from fareej.core.parsing import normalize_digits
 from fareej.decisions.models import Decision
 from fareej.decisions.selectors import get_decisions
@@ -46,14 +47,17 @@ class Tenancy:
 def search_tenancies(staff: User, text: str) -> QuerySet[Lease]:
     """Return the leases whose tenant or unit matches `text`, open leases first."""
     text = normalize_digits(text)
-    leases = get_staff_leases(staff)
+    # Literal ids let PostgreSQL choose the index that suits one community or many.
+    community_ids = list(get_staff_community_ids(staff))
+    leases = Lease.objects.filter(community_id__in=community_ids)
     # A UNION lets each side use its own index. An OR across the two joins would use neither.
     tenant_matches = leases.filter(_build_tenant_condition(text)).values("id")
-    unit_matches = leases.filter(_build_unit_condition(text)).values("id")
+    unit_matches = leases.filter(
+        _build_unit_condition(text), unit__community_id__in=community_ids
+    ).values("id")
     return (
         Lease.objects.filter(id__in=tenant_matches.union(unit_matches))
         .alias(is_open=Q(status__in=OPEN_STATUSES))
-        .select_related("unit__community", "user")
         .order_by("-is_open", "user__full_name", "start_date", "id")
     )
 

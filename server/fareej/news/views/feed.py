@@ -6,6 +6,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.viewsets import ReadOnlyModelViewSet
 
+from fareej.core.long_lists import LongListMixin
 from fareej.core.permissions import IsCustomer
 from fareej.core.requests import get_user
 from fareej.news.calendar import build_calendar_file
@@ -20,7 +21,7 @@ from fareej.news.services import responses
     list=extend_schema(operation_id="listAnnouncements"),
     retrieve=extend_schema(operation_id="getAnnouncement"),
 )
-class FeedViewSet(ReadOnlyModelViewSet[Announcement]):
+class FeedViewSet(LongListMixin[Announcement], ReadOnlyModelViewSet[Announcement]):
     queryset = Announcement.objects.none()
     permission_classes = [IsCustomer]
     serializer_class = AnnouncementSerializer

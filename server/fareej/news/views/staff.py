@@ -10,6 +10,7 @@ from rest_framework.viewsets import ReadOnlyModelViewSet
 
 from fareej.communities.selectors import get_staff_communities
 from fareej.core.idempotency import IDEMPOTENCY_KEY, create_once
+from fareej.core.long_lists import LongListMixin
 from fareej.core.pagination import build_page_response
 from fareej.core.permissions import IsStaff
 from fareej.core.requests import get_user, parse_body
@@ -26,7 +27,7 @@ from fareej.news.services import publishing
     list=extend_schema(operation_id="listStaffAnnouncements"),
     retrieve=extend_schema(operation_id="getStaffAnnouncement"),
 )
-class StaffAnnouncementViewSet(ReadOnlyModelViewSet[Announcement]):
+class StaffAnnouncementViewSet(LongListMixin[Announcement], ReadOnlyModelViewSet[Announcement]):
     queryset = Announcement.objects.none()
     permission_classes = [IsStaff]
     serializer_class = serializers.StaffAnnouncementSerializer

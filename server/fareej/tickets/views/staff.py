@@ -5,13 +5,13 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from fareej.conversations.schema import describe_message_creation, describe_message_list
+from fareej.core.long_lists import LongListMixin
 from fareej.core.permissions import IsStaff
 from fareej.core.requests import get_user, parse_body
 from fareej.core.serializers import ReasonSerializer
 from fareej.tickets import serializers
 from fareej.tickets.filters import StaffTicketFilter
 from fareej.tickets.models import Ticket
-from fareej.tickets.pagination import LookaheadPagination
 from fareej.tickets.selectors import get_assignees, get_staff_tickets
 from fareej.tickets.services import staff
 from fareej.tickets.views.base import BaseTicketViewSet
@@ -22,14 +22,13 @@ from fareej.tickets.views.base import BaseTicketViewSet
     list=extend_schema(operation_id="listStaffTickets"),
     retrieve=extend_schema(operation_id="getStaffTicket"),
 )
-class StaffTicketViewSet(BaseTicketViewSet):
+class StaffTicketViewSet(LongListMixin[Ticket], BaseTicketViewSet):
     """The maintenance requests of the caller's communities."""
 
     permission_classes = [IsStaff]
     serializer_class = serializers.StaffTicketSerializer
     summary_serializer_class = serializers.StaffTicketSummarySerializer
     filterset_class = StaffTicketFilter
-    pagination_class = LookaheadPagination
 
     def get_queryset(self) -> QuerySet[Ticket]:
         return get_staff_tickets(get_user(self.request))
