@@ -19,6 +19,9 @@ const LONG_VALUES = {
 test('unit search @main', async ({ openApp }) => {
   const page = await openApp('hamad', { path: '/units' });
   await captureScreen(page, 'units-search');
+  // Only the demo communities have 1-bedroom units, so no scenario's marker overlaps theirs.
+  await pressButton(page, /^Bedrooms, /);
+  await selectOption(page, '1 bedroom');
   await pressButton(page, 'Show map');
   await captureScreen(page, 'units-map');
   await pressButton(page, 'Show list');
@@ -50,6 +53,9 @@ test('unit and application @main', async ({ openApp }) => {
     .click();
   await expectText(page, 'Amenities');
   await captureScreen(page, 'unit');
+  await pressButton(page, /^View photos/);
+  await captureScreen(page, 'unit-photos');
+  await pressButton(page, 'Close');
   await page.getByRole('heading', { name: 'Location' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'unit-scrolled');
   await pressButton(page, 'Apply');

@@ -3,6 +3,8 @@ import type { Page } from '@playwright/test';
 import { getSheet, pressButton, selectOption } from './actions';
 import { runScenario } from './server';
 
+const FRAME_DURATION_MS = 16;
+
 export interface Listings {
   communityName: string;
   unitId: string;
@@ -46,4 +48,25 @@ export async function requestMoveIn(page: Page) {
   await page.getByRole('checkbox', { name: /electricity and water/ }).click();
   await page.getByRole('checkbox', { name: /signed the contract/ }).click();
   await pressButton(page, 'Request move-in');
+}
+
+/** Sends touch events with fixed timestamps, so the swipe's velocity is independent of CPU load. */
+export async function swipeLeft(page: Page, { y }: { y: number }) {
+  const session = await page.context().newCDPSession(page);
+  const events = [
+    { type: 'touchStart', touchPoints: [{ x: 310, y }] } as const,
+    ...[280, 240, 200, 160, 120, 80, 40].map(
+      (x) => ({ type: 'touchMove', touchPoints: [{ x, y }] }) as const,
+    ),
+    { type: 'touchEnd', touchPoints: [] } as const,
+  ];
+  const startTimeMs = Date.now();
+  for (const [index, { type, touchPoints }] of events.entries()) {
+    const timestamp = (startTimeMs + index * FRAME_DURATION_MS) / 1000;
+    await session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: [...touchPoints],
+      timestamp,
+    });
+  }
 }

@@ -20,7 +20,7 @@ def create_listings(
 ) -> dict[str, Any]:
     """Create a community with staff, two prospects and three available units.
 
-    `unit_id` is B-1204, a 2-bedroom at `annual_rent`. The studio A-101 costs AED 48,000, and the
+    `unit_id` is B-1204, a 2-bedroom at `annual_rent`. The studio A-101 costs AED 64,000, and the
     2-bedroom C-303 costs AED 150,000 and is available in 60 days.
     """
     community = create_community()
@@ -36,7 +36,7 @@ def create_listings(
         code="A-101",
         bedrooms=0,
         area_sqft=480,
-        annual_rent=48_000_00,
+        annual_rent=64_000_00,
         photo_keys=photo_keys,
     )
     create_unit(

@@ -1,10 +1,13 @@
+import type { ReactNode } from 'react';
+
 import type { Lease } from '@/api/generated';
 import { CardList } from '@/components/ui/card';
 import { DetailRow } from '@/components/ui/detail-row';
 import { formatDate } from '@/utils/dates';
 import { formatAmount, formatNumber } from '@/utils/numbers';
 
-export function LeaseTerms({ lease }: { lease: Lease }) {
+/** `children` are extra rows. */
+export function LeaseTerms({ lease, children }: { lease: Lease; children?: ReactNode }) {
   return (
     <CardList>
       <DetailRow
@@ -15,6 +18,7 @@ export function LeaseTerms({ lease }: { lease: Lease }) {
       <DetailRow label="Instalments" value={formatNumber(lease.instalments)} />
       <DetailRow label="Deposit" value={formatAmount(lease.depositAmount)} />
       <DetailRow label="Occupants" value={formatNumber(lease.occupants)} />
+      {children}
     </CardList>
   );
 }

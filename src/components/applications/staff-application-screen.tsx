@@ -19,6 +19,7 @@ import { Banner } from '@/components/ui/banner';
 import { Button, WriteButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { DecisionHistory } from '@/components/ui/decision-history';
+import { DetailRow } from '@/components/ui/detail-row';
 import { PersonCard } from '@/components/ui/person-card';
 import { Pill } from '@/components/ui/pill';
 import { Section } from '@/components/ui/section';
@@ -27,7 +28,7 @@ import { UnitSummaryCard } from '@/components/units/unit-summary-card';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useRouteId } from '@/hooks/use-route-id';
 import { useStaffApplication } from '@/queries/use-applications';
-import { countDaysUntil, formatDate, formatShortDate } from '@/utils/dates';
+import { countDaysUntil, formatDate } from '@/utils/dates';
 
 export function StaffApplicationScreen() {
   const query = useStaffApplication(useRouteId());
@@ -83,11 +84,11 @@ function ApplicationReview({ review, query }: { review: StaffApplication; query:
           unit={lease.unit}
           trailing={<Pill {...LEASE_STATUS_PILLS[lease.status]} />}
         />
-        <PersonCard person={applicant} caption={`Applied ${formatShortDate(lease.createdAt)}`} />
+        <PersonCard person={applicant} />
+        <LeaseTerms lease={lease}>
+          <DetailRow label="Applied" value={formatDate(lease.createdAt)} />
+        </LeaseTerms>
         {isOpen && <ReviewDocuments documents={documents} />}
-        <Section title="Terms">
-          <LeaseTerms lease={lease} />
-        </Section>
         <Section title="Rent schedule">
           <Card>
             <ScheduleRows instalments={schedule} />

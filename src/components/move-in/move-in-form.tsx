@@ -54,7 +54,7 @@ export function MoveInForm({ plan, onSubmit }: MoveInFormProps) {
         control={control}
         name="requestedDate"
         label="Collect your keys on"
-        hint={`Your lease runs from ${formatDate(lease.startDate)}. We'll confirm the day with you.`}
+        hint={`Your lease starts on ${formatDate(lease.startDate)}.`}
         minimumDate={keyCollectionWindow.earliestDate}
         maximumDate={keyCollectionWindow.latestDate}
       />

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import KeyRound from 'lucide-react-native/icons/key-round';
 
 import type { StaffMoveIn } from '@/api/generated';
 import { DepositBanner } from '@/components/applications/deposit-banner';
@@ -18,6 +17,7 @@ import {
 } from '@/components/move-in/move-in-sheets';
 import { Button, WriteButton } from '@/components/ui/button';
 import { DecisionHistory } from '@/components/ui/decision-history';
+import { DetailRow } from '@/components/ui/detail-row';
 import { PersonCard } from '@/components/ui/person-card';
 import { Section } from '@/components/ui/section';
 import { Row } from '@/components/ui/stack';
@@ -50,7 +50,6 @@ function MoveInReview({ review, query }: { review: StaffMoveIn; query: ScreenQue
       ) : (
         <WriteButton
           label="Hand over keys"
-          icon={KeyRound}
           isFlexible
           isDisabled={deposit?.status !== 'paid'}
           onPress={handOverSheet.open}
@@ -71,10 +70,12 @@ function MoveInReview({ review, query }: { review: StaffMoveIn; query: ScreenQue
         {isOpen && <DepositBanner lease={lease} deposit={deposit} />}
         <KeyDateCard moveIn={moveRequest} />
         <UnitSummaryCard unit={lease.unit} />
-        <PersonCard person={tenant} caption="Confirmed utilities and contract" />
+        <PersonCard person={tenant} />
         {isOpen && <ReviewDocuments documents={documents} isContractExpected />}
         <Section title="Terms">
-          <LeaseTerms lease={lease} />
+          <LeaseTerms lease={lease}>
+            <DetailRow label="Utilities and contract" value="Confirmed by the tenant" />
+          </LeaseTerms>
         </Section>
         <DecisionHistory decisions={decisions} />
       </ScrollContent>

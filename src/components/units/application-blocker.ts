@@ -27,7 +27,7 @@ export function findApplicationBlocker({
       icon: House,
       tone: 'warning',
       title: 'This home has been taken',
-      message: `${unit.code} is no longer available, but there may be others like it.`,
+      message: `${unit.code} is no longer available to rent.`,
       action: { label: 'See other homes', onPress: () => router.dismissTo('/units') },
     };
   }

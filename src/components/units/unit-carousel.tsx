@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     end: SCREEN_PADDING,
     bottom: radius.panel + spacing.xs,
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
   },

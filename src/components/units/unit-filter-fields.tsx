@@ -1,10 +1,12 @@
 import { type Control, useController } from 'react-hook-form';
 
-import { ChipField, SelectField } from '@/components/form/choice-fields';
+import { SelectField } from '@/components/form/choice-fields';
+import { CustomField } from '@/components/form/custom-field';
 import { DateField } from '@/components/form/date-field';
 import { FieldRow } from '@/components/form/field';
 import { TextField } from '@/components/form/text-field';
-import { Column } from '@/components/ui/stack';
+import { Chip } from '@/components/ui/chip';
+import { Column, Row } from '@/components/ui/stack';
 import { TextLink } from '@/components/ui/text-link';
 import type { UnitFilters } from '@/components/units/unit-filters';
 import { useCommunities } from '@/queries/use-communities';
@@ -12,7 +14,6 @@ import { getToday } from '@/utils/dates';
 
 const MAX_RENT_LENGTH = 16;
 const BEDROOM_OPTIONS = [
-  { value: null, label: 'Any' },
   { value: 0, label: 'Studio' },
   { value: 1, label: '1' },
   { value: 2, label: '2' },
@@ -24,8 +25,24 @@ interface FilterFieldProps {
   control: Control<UnitFilters>;
 }
 
+/** Pressing the selected chip clears it. */
 export function BedroomsField({ control }: FilterFieldProps) {
-  return <ChipField control={control} name="bedrooms" label="Bedrooms" options={BEDROOM_OPTIONS} />;
+  return (
+    <CustomField control={control} name="bedrooms" label="Bedrooms">
+      {({ value, onChange }) => (
+        <Row role="radiogroup" aria-label="Bedrooms" isWrapping>
+          {BEDROOM_OPTIONS.map((option) => (
+            <Chip
+              key={option.value}
+              label={option.label}
+              isSelected={option.value === value}
+              onPress={() => onChange(option.value === value ? null : option.value)}
+            />
+          ))}
+        </Row>
+      )}
+    </CustomField>
+  );
 }
 
 export function RentFields({ control }: FilterFieldProps) {

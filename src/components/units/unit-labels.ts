@@ -22,12 +22,12 @@ export function formatArea(areaSqft: number): string {
   return `${formatNumber(areaSqft)} sq ft`;
 }
 
-/** "AED 30,000 each", or "About AED 33,333 each" when the rent has no whole-dirham share. */
+/** "AED 30,000 each", or "About AED 33,333 each" when the rent does not divide evenly. */
 export function formatInstalmentPrice(annualRent: number, instalmentCount: number): string {
   if (instalmentCount === 1) return 'One payment';
-  const dirhams = annualRent / instalmentCount / 100;
-  const price = formatPrice(Math.round(dirhams) * 100);
-  return Number.isInteger(dirhams) ? `${price} each` : `About ${price} each`;
+  const share = annualRent / instalmentCount;
+  if (Number.isInteger(share)) return `${formatPrice(share)} each`;
+  return `About ${formatPrice(Math.round(share / 100) * 100)} each`;
 }
 
 export function buildInstalmentOptions({ maxInstalments }: UnitListing) {

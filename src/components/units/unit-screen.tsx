@@ -59,14 +59,14 @@ function UnitContent({ detail, query }: { detail: PartialUnitDetail; query: Scre
       hero={<UnitCarousel photoKeys={photoKeys} />}
       heroRatio={0.36}
       footer={
-        <Row gap="lg" justify="space-between">
-          <Column accessible>
+        <Row justify="space-between" isWrapping>
+          <Column accessible style={styles.footerItem}>
             <Text variant="heading">{formatPrice(unit.annualRent)}</Text>
             <Text variant="caption" color="textSecondary">
               per year
             </Text>
           </Column>
-          <Button {...(blocker?.action ?? applyAction)} isFlexible style={styles.action} />
+          <Button {...(blocker?.action ?? applyAction)} style={styles.footerItem} />
         </Row>
       }
     >
@@ -96,4 +96,4 @@ function UnitContent({ detail, query }: { detail: PartialUnitDetail; query: Scre
   );
 }
 
-const styles = StyleSheet.create({ action: { maxWidth: 180 } });
+const styles = StyleSheet.create({ footerItem: { flexGrow: 1, minWidth: 120 } });

@@ -26,7 +26,7 @@ export function UnitFacts({ detail }: { detail: PartialUnitDetail }) {
   const { unit, depositAmount, isAvailable = true } = detail;
   const isReady = countDaysUntil(unit.availableFromDate) <= 0;
   return (
-    <Row align="stretch">
+    <Row align="stretch" isWrapping>
       <FactTile icon={Ruler} label="Size" value={formatArea(unit.areaSqft)} />
       {isAvailable && (
         <FactTile
@@ -46,7 +46,7 @@ export function UnitFacts({ detail }: { detail: PartialUnitDetail }) {
 
 function FactTile({ icon, label, value }: { icon: LucideIcon; label: string; value: string }) {
   return (
-    <Column accessible isFlexible gap="xs" align="flex-start" style={styles.tile}>
+    <Column accessible gap="xs" align="flex-start" style={styles.tile}>
       <Icon icon={icon} size="small" color="info" />
       <Column>
         <Text variant="small" weight="semibold">
@@ -114,7 +114,12 @@ export function AmenitySection({ amenities }: { amenities: UnitAmenity[] }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { padding: spacing.md, borderRadius: radius.control, backgroundColor: colors.infoTint },
+  tile: {
+    flexGrow: 1,
+    padding: spacing.md,
+    borderRadius: radius.control,
+    backgroundColor: colors.infoTint,
+  },
   chips: { flexShrink: 1, rowGap: spacing.xs },
   amenity: { width: 100 },
   amenityPhoto: { height: 66, borderRadius: radius.control },
