@@ -11,6 +11,7 @@ const executablePath =
 
 export default defineConfig<PhoneOptions>({
   testDir: 'e2e',
+  globalSetup: './e2e/support/wait-for-api.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: 2,
