@@ -165,7 +165,7 @@ def test_deletion_keeps_the_ledger(ended_lease):
     assert ended_lease.charges.get().payments.get().amount == 80_00
 
 
-def test_deletion_frees_a_place_at_an_event(community, former_resident):
+def test_deletion_restores_the_capacity_of_an_event(community, former_resident):
     event = create_event(community, capacity=1)
     add_attendees(event, former_resident)
 

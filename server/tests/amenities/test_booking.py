@@ -124,7 +124,7 @@ def test_limit_applies_per_amenity(amenity, community, resident):
 
 
 @pytest.mark.django_db(transaction=True)
-def test_forty_simultaneous_requests_for_the_last_place_make_one_booking(amenity, community):
+def test_forty_simultaneous_requests_for_a_capacity_of_one_make_one_booking(amenity, community):
     residents = [create_resident(community) for _ in range(40)]
 
     responses = run_concurrently([partial(send_booking, user, amenity) for user in residents])

@@ -3,6 +3,7 @@ from datetime import date, timedelta
 import pytest
 from django.utils import timezone
 
+from dev.factories.applications import create_application
 from dev.factories.documents import create_document
 from dev.factories.enquiries import create_enquiry
 from dev.factories.homes import create_lease, create_unit
@@ -20,16 +21,12 @@ def list_kinds(staff, **query):
     return get_values(get_queue(staff, **query), "kind")
 
 
-def create_application(community, **fields):
-    return create_lease(create_unit(community), status="applied", **fields)
-
-
 def subtract_hours(hour_count):
     return timezone.now() - timedelta(hours=hour_count)
 
 
 def create_item_of_each_kind(community):
-    application = create_application(community, created_at=subtract_hours(6))
+    application = create_application(create_unit(community), created_at=subtract_hours(6))
     create_document(application.user, status="pending", created_at=subtract_hours(2))
     create_enquiry(application.user, community, last_message_at=subtract_hours(4))
     approved_lease = create_lease(create_unit(community), status="approved")
@@ -62,7 +59,7 @@ def test_queue_omits_other_communities(other_community, staff):
 
 
 def test_staff_with_no_community_have_an_empty_queue(community):
-    create_application(community)
+    create_application(create_unit(community))
 
     assert get_queue(create_staff()).json()["count"] == 0
 
@@ -150,14 +147,14 @@ def test_scheduled_move_waits_from_its_date(community, lease, staff):
         scheduled_date=date(2027, 2, 28),
         created_at=subtract_hours(48),
     )
-    create_application(community)
+    create_application(create_unit(community))
 
     assert list_kinds(staff) == ["application", "move_out"]
 
 
 def test_kind_filter_keeps_the_counts_of_other_kinds(community, prospect, staff):
-    create_application(community)
-    create_application(community)
+    create_application(create_unit(community))
+    create_application(create_unit(community))
     create_enquiry(prospect, community)
 
     page = get_queue(staff, kind="enquiry").json()
@@ -170,14 +167,14 @@ def test_kind_filter_keeps_the_counts_of_other_kinds(community, prospect, staff)
 
 def test_community_filter_narrows_the_queue(community, other_community, prospect):
     staff = create_staff(community, other_community)
-    create_application(community)
+    create_application(create_unit(community))
     create_enquiry(prospect, other_community)
 
     assert list_kinds(staff, communityId=other_community.id) == ["enquiry"]
 
 
 def test_community_filter_cannot_widen_the_scope(other_community, staff):
-    create_application(other_community)
+    create_application(create_unit(other_community))
 
     assert list_kinds(staff, communityId=other_community.id) == []
 

@@ -1,5 +1,6 @@
 from uuid import uuid4
 
+from dev.factories.homes import create_lease, create_unit
 from tests.helpers import ApiClient, get_values
 
 
@@ -22,6 +23,12 @@ def test_prospect_chooses_a_community(prospect, other_community):
     enquiry = submit_enquiry(prospect, communityId=other_community.id).json()
 
     assert (enquiry["communityName"], enquiry["unitCode"]) == ("Ghaf Gardens", None)
+
+
+def test_former_resident_can_ask_about_their_old_home(community):
+    lease = create_lease(create_unit(community), status="ended")
+
+    assert submit_enquiry(lease.user, leaseId=lease.id).json()["unitCode"] == "B-1204"
 
 
 def test_thread_starts_with_the_message(lease):

@@ -41,12 +41,15 @@ def test_applying_reserves_the_unit(unit, prospect):
     assert get_status(unit) == "reserved"
 
 
-def test_lease_keeps_the_rent_at_the_time_of_applying(unit, prospect):
+def test_approval_charges_the_rent_at_the_time_of_applying(unit, prospect, staff):
     submit_application(prospect, unit)
+    lease = prospect.leases.get()
     unit.annual_rent = 150_000_00
     unit.save(update_fields=["annual_rent"])
 
-    assert prospect.leases.get().annual_rent == 120_000_00
+    decide_application(staff, lease, "approve")
+
+    assert [charge.amount for charge in lease.charges.filter(kind="rent")] == [30_000_00] * 4
 
 
 @pytest.mark.parametrize(
@@ -154,7 +157,7 @@ def test_withdrawal_closes_the_move_in_request(approved_lease):
     assert get_status(move_in) == "withdrawn"
 
 
-def test_withdrawal_frees_the_places_at_events(community, approved_lease):
+def test_withdrawal_deletes_future_rsvps(community, approved_lease):
     event = create_event(community)
     add_attendees(event, approved_lease.user)
 
@@ -163,14 +166,14 @@ def test_withdrawal_frees_the_places_at_events(community, approved_lease):
     assert event.rsvps.count() == 0
 
 
-def test_withdrawal_keeps_the_places_of_a_resident(community, approved_lease):
+def test_withdrawal_keeps_the_rsvps_of_a_resident(community, approved_lease):
     create_lease(create_unit(community), user=approved_lease.user)
     event = create_event(community)
     add_attendees(event, approved_lease.user)
 
     withdraw_application(approved_lease)
 
-    assert event.rsvps.count() == 1
+    assert (get_status(approved_lease), event.rsvps.count()) == ("cancelled", 1)
 
 
 def test_repeated_withdrawal_keeps_the_reservation_of_the_next_applicant(application):

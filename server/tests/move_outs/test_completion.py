@@ -2,7 +2,6 @@ from datetime import date, timedelta
 from functools import partial
 
 import pytest
-from django.utils import timezone
 
 from dev.factories.amenities import create_amenity, create_booking
 from dev.factories.homes import create_lease, create_unit
@@ -10,6 +9,7 @@ from dev.factories.news import add_attendees, create_event
 from dev.factories.payments import create_fee_charge, create_ledger, create_payment
 from dev.factories.tenancy import create_move_out, create_scheduled_move_out
 from fareej.notifications.models import Channel
+from fareej.payments.services.refunds import mark_refund_sent
 from tests.conftest import NOW
 from tests.helpers import run_concurrently
 from tests.move_outs.helpers import (
@@ -70,7 +70,7 @@ def test_resident_sees_when_the_refund_was_sent(staff, lease, move_out):
     create_ledger(lease, paid_instalment_count=4)
     complete_move_out(staff, move_out)
 
-    lease.refunds.update(sent_at=timezone.now())
+    mark_refund_sent(refund_id=lease.refunds.get().id, staff=staff)
 
     assert get_move_out(lease)["settlement"]["refundSentAt"].startswith("2027-01-11T12:00")
 
@@ -160,10 +160,10 @@ def test_resident_with_another_home_in_the_community_keeps_bookings(
     create_lease(create_unit(community), user=lease.user)
     booking = create_booking(create_amenity(community), lease.user, NOW + timedelta(days=2))
 
-    complete_move_out(staff, move_out)
+    response = complete_move_out(staff, move_out)
 
     booking.refresh_from_db()
-    assert booking.status == "confirmed"
+    assert (response.status_code, booking.status) == (200, "confirmed")
 
 
 def test_statement_is_mailed(staff, lease, move_out):
@@ -210,10 +210,10 @@ def test_payment_that_arrives_after_the_settlement_is_refunded(staff, lease, mov
 def test_settlement_leaves_the_charges_of_another_home(community, staff, lease, move_out):
     other_fee = create_fee_charge(create_lease(create_unit(community), user=lease.user))
 
-    complete_move_out(staff, move_out)
+    response = complete_move_out(staff, move_out)
 
     other_fee.refresh_from_db()
-    assert other_fee.status == "due"
+    assert (response.status_code, other_fee.status) == (200, "due")
 
 
 def test_unscheduled_move_out_cannot_be_completed(staff, lease):

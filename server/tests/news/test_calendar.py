@@ -27,10 +27,20 @@ def test_line_break_in_a_title_cannot_add_a_property(community, resident):
     assert r"SUMMARY:Yoga\nATTENDEE:someone" in get_calendar_lines(resident, event)
 
 
-def test_change_keeps_the_uid_and_raises_the_sequence(community, resident, staff):
+def test_cancellation_keeps_the_uid_and_raises_the_sequence(community, resident, staff):
     event = create_event(community)
 
     ApiClient(staff).post(f"/staff/announcements/{event.id}/cancel")
 
     expected_lines = {f"UID:{event.id}@fareej", "SEQUENCE:1", "STATUS:CANCELLED"}
     assert expected_lines <= set(get_calendar_lines(resident, event))
+
+
+def test_each_edit_raises_the_sequence(community, resident, staff):
+    event = create_event(community)
+    body = {"title": event.title, "body": event.body, "eventStart": event.event_start}
+
+    for venue in ("Majlis hall", "Central lawn"):
+        ApiClient(staff).put(f"/staff/announcements/{event.id}", body | {"venue": venue})
+
+    assert "SEQUENCE:2" in get_calendar_lines(resident, event)

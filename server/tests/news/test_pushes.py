@@ -95,3 +95,31 @@ def test_reminder_is_sent_once_in_the_two_hours_before_the_start(
     push_event_reminders()
 
     assert get_push_titles(resident) == ["Starting soon: Film night"] * expected_count
+
+
+def test_rsvp_in_the_last_two_hours_gets_no_reminder(community, event, clock):
+    clock.move_to(START - timedelta(minutes=90))
+    neighbour = create_resident(community)
+    event.rsvps.create(user=neighbour)
+
+    push_event_reminders()
+
+    assert get_push_titles(neighbour) == []
+
+
+def test_cancelled_event_has_no_reminder(staff, resident, event, clock):
+    ApiClient(staff).post(f"/staff/announcements/{event.id}/cancel")
+    clock.move_to(START - timedelta(minutes=90))
+
+    push_event_reminders()
+
+    assert get_push_titles(resident) == ["Cancelled: Film night"]
+
+
+def test_muted_attendee_is_told_of_a_change(community, staff, event):
+    muted_resident = create_resident(community, is_news_muted=True)
+    add_attendees(event, muted_resident)
+
+    edit_event(staff, event, venue="Majlis hall")
+
+    assert get_push_titles(muted_resident) == ["Changed: Film night"]

@@ -3,8 +3,9 @@ from functools import partial
 
 import pytest
 
-from dev.factories.homes import create_resident
+from dev.factories.homes import create_lease, create_resident, create_unit
 from dev.factories.payments import create_fee_charge, create_payment, pay_charge
+from dev.factories.tenancy import create_renewal
 from dev.fakes.payment_provider import (
     FakePaymentProvider,
     get_session_status,
@@ -13,6 +14,7 @@ from dev.fakes.payment_provider import (
 from fareej.payments.models import Charge, ChargeStatus
 from fareej.payments.provider import PaymentProviderError
 from fareej.payments.services.checkout import cancel_obsolete_payments
+from fareej.payments.services.ledger import create_rent_charges
 from tests.helpers import ApiClient, run_concurrently
 from tests.payments.helpers import get_charge, send_event, start_payment
 
@@ -90,6 +92,18 @@ def test_any_instalment_can_be_paid_early_after_the_deposit(deposit):
     pay_charge(deposit)
 
     assert start_payment(deposit.lease.charges.get(instalment_index=3)).status_code == 200
+
+
+def test_former_resident_can_pay_a_fee(community):
+    lease = create_lease(create_unit(community), status="ended")
+
+    assert start_payment(create_fee_charge(lease)).status_code == 200
+
+
+def test_rent_of_a_renewal_needs_no_second_deposit(lease):
+    [rent, *_] = create_rent_charges(lease=create_renewal(lease))
+
+    assert start_payment(rent).status_code == 200
 
 
 def test_deposit_can_be_paid_on_its_deadline(deposit, clock):

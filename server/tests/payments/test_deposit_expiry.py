@@ -51,6 +51,15 @@ def test_processing_deposit_keeps_the_lease(deposit, late_payment):
     assert get_outcome(deposit) == ("approved", "processing", 0)
 
 
+def test_processing_deposit_that_fails_expires_the_lease(deposit, late_payment):
+    send_event(late_payment, "processing")
+    send_event(late_payment, "payment_failed")
+
+    expire_unpaid_approvals()
+
+    assert get_outcome(deposit) == ("cancelled", "void", 0)
+
+
 def test_success_after_the_expiry_is_refunded_and_leaves_the_lease_cancelled(deposit, late_payment):
     expire_unpaid_approvals()
 
