@@ -54,6 +54,8 @@ class Document(BaseModel):
         indexes = [
             models.Index(
                 fields=["user"],
+                # With these, the Queue reads only this index.
+                include=["id", "created_at", "lease", "type"],
                 condition=Q(status=DocumentStatus.PENDING),
                 name="document_pending",
             ),

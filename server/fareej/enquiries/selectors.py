@@ -14,7 +14,8 @@ def get_own_enquiries(user: User) -> QuerySet[Enquiry]:
 
 
 def get_staff_enquiries(staff: User) -> QuerySet[Enquiry]:
-    enquiries = Enquiry.objects.filter(community_id__in=get_staff_community_ids(staff))
+    # Literal ids let PostgreSQL choose the index that suits one community or many.
+    enquiries = Enquiry.objects.filter(community_id__in=list(get_staff_community_ids(staff)))
     return enquiries.select_related("community", "unit", "user").order_by(*LATEST_ORDER)
 
 

@@ -78,7 +78,7 @@ class Lease(BaseModel):
                 name="lease_community_status",
             ),
             models.Index(
-                fields=["community", "created_at"],
+                fields=["community", "status"],
                 condition=Q(status__in=[LeaseStatus.APPLIED, LeaseStatus.RENEWAL_PENDING]),
                 name="lease_awaiting_review",
             ),
@@ -150,5 +150,14 @@ class MoveRequest(BaseModel):
                 fields=["lease"],
                 condition=Q(status__in=OPEN_MOVE_STATUSES),
                 name="move_request_one_open_per_lease",
+            )
+        ]
+        indexes = [
+            models.Index(
+                fields=["type", "lease"],
+                # With these, the Queue reads only this index.
+                include=["id", "created_at", "status", "requested_date", "scheduled_date"],
+                condition=Q(status__in=OPEN_MOVE_STATUSES),
+                name="move_request_open",
             )
         ]

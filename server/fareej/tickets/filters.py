@@ -1,6 +1,10 @@
+from typing import cast
+
 from django.db.models import Q, QuerySet
 from django_filters import rest_framework as filters
+from rest_framework.request import Request
 
+from fareej.core.requests import get_user
 from fareej.core.serializers import MAX_SEARCH_LENGTH
 from fareej.tickets.models import FINISHED_STATUSES, UNRESOLVED_STATUSES, Ticket, TicketStatus
 from fareej.tickets.selectors import search_tickets
@@ -29,4 +33,4 @@ class StaffTicketFilter(filters.FilterSet):
         return queryset.filter(status__in=UNRESOLVED_STATUSES) if value else queryset
 
     def filter_search(self, queryset: Tickets, name: str, value: str) -> Tickets:
-        return search_tickets(queryset, value)
+        return search_tickets(get_user(cast(Request, self.request)), queryset, value)

@@ -21,6 +21,7 @@ from fareej.leases.models import (
     MoveType,
 )
 from fareej.leases.selectors import get_pending_renewals
+from fareej.renewals.models import RenewalOffer
 from fareej.renewals.windows import OFFER_WINDOW
 
 
@@ -99,10 +100,10 @@ def _build_renewal_offer_source(leases: QuerySet[Lease], today: date) -> QueueSo
     open_moves = MoveRequest.objects.filter(lease=OuterRef("pk"), status__in=OPEN_MOVE_STATUSES)
     return QueueSource(
         leases.filter(
+            ~Exists(RenewalOffer.objects.filter(lease=OuterRef("pk"))),
             ~Exists(open_moves),
             status=LeaseStatus.ACTIVE,
             end_date__range=(today, today + OFFER_WINDOW),
-            renewal_offer=None,
         ),
         {"waiting_since": _shift_end_date(-OFFER_WINDOW), "date": F("end_date")},
     )
