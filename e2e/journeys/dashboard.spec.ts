@@ -54,7 +54,7 @@ test('staff find a tenancy by mobile, add a fee and void it @tenancy', async ({ 
   await pressButton(page, /^Layla Haddad/);
 
   await pressButton(page, 'Add a fee');
-  await fillField(page, "What it's for", 'Second parking bay');
+  await fillField(page, 'What is it for?', 'Second parking bay');
   await fillField(page, 'Amount (AED)', '1,200.50');
   await pressButton(page, 'Add fee');
   await expectText(home, 'AED 1,200.50');

@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
 import {
   approveApplication,
@@ -7,10 +7,10 @@ import {
   getStaffApplication,
   type NewApplicationRequest,
   rejectApplication,
-  type StaffApplication,
   submitApplication,
   withdrawApplication,
 } from '@/api/generated';
+import { useDetailMutation } from '@/queries/use-detail-mutation';
 
 function buildReviewKey(leaseId: string) {
   return ['leases', 'staff-application', leaseId];
@@ -36,24 +36,17 @@ export function useStaffApplication(leaseId: string) {
 }
 
 export function useApproveApplication(leaseId: string) {
-  return useDecision(leaseId, () => approveApplication(leaseId));
+  return useDetailMutation(buildReviewKey(leaseId), () => approveApplication(leaseId));
 }
 
 export function useRejectApplication(leaseId: string) {
-  return useDecision(leaseId, (reason: string) => rejectApplication(leaseId, { reason }));
+  return useDetailMutation(buildReviewKey(leaseId), (reason: string) =>
+    rejectApplication(leaseId, { reason }),
+  );
 }
 
 export function useCancelApprovedLease(leaseId: string) {
-  return useDecision(leaseId, (reason: string) => cancelApprovedLease(leaseId, { reason }));
-}
-
-function useDecision<Variables = void>(
-  leaseId: string,
-  sendDecision: (variables: Variables) => Promise<StaffApplication>,
-) {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: sendDecision,
-    onSuccess: (review) => queryClient.setQueryData(buildReviewKey(leaseId), review),
-  });
+  return useDetailMutation(buildReviewKey(leaseId), (reason: string) =>
+    cancelApprovedLease(leaseId, { reason }),
+  );
 }

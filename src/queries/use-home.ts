@@ -2,6 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 
 import { getHome } from '@/api/generated';
 
+export const HOME_KEY = ['dashboard', 'home'];
+
 export function useHome() {
-  return useQuery({ queryKey: ['dashboard', 'home'], queryFn: () => getHome() });
+  return useQuery({ queryKey: HOME_KEY, queryFn: () => getHome() });
 }

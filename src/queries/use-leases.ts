@@ -1,31 +1,39 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { getLease, type LeaseDetail, listLeases, type ListLeasesParams } from '@/api/generated';
-import { usePagedQuery } from '@/queries/paging';
+import {
+  getLease,
+  type Home,
+  type Lease,
+  listLeases,
+  type ListLeasesParams,
+} from '@/api/generated';
+import { findCachedRow, usePagedQuery } from '@/queries/paging';
+import { HOME_KEY } from '@/queries/use-home';
+
+const LIST_KEY = ['leases', 'list'];
 
 /** The detail shows each instalment's status. A 'leases' hint refetches every query anyway. */
-function buildDetailKey(id: string) {
+export function buildLeaseKey(id: string) {
   return ['charges', 'lease-detail', id];
 }
 
 export function useLeases(filters: Omit<ListLeasesParams, 'page'> = {}) {
   return usePagedQuery({
-    queryKey: ['leases', 'list', filters],
+    queryKey: [...LIST_KEY, filters],
     fetchPage: (page) => listLeases({ ...filters, page }),
   });
 }
 
 export function useLease(id: string) {
-  return useQuery({ queryKey: buildDetailKey(id), queryFn: () => getLease(id) });
+  return useQuery({ queryKey: buildLeaseKey(id), queryFn: () => getLease(id) });
 }
 
-/** A write whose response is the lease's new detail. */
-export function useLeaseMutation<Variables = void>(
-  mutationFn: (variables: Variables) => Promise<LeaseDetail>,
-) {
+/** Returns the lease as Home or a list last loaded it, to show until its detail arrives. */
+export function useCachedLease(id: string): Lease | undefined {
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn,
-    onSuccess: (detail) => queryClient.setQueryData(buildDetailKey(detail.lease.id), detail),
-  });
+  const homeCards = queryClient.getQueryData<Home>(HOME_KEY)?.leaseCards;
+  return (
+    homeCards?.find(({ lease }) => lease.id === id)?.lease ??
+    findCachedRow<Lease>(queryClient, LIST_KEY, id)
+  );
 }

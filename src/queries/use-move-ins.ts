@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
 import {
   getMoveIn,
@@ -9,9 +9,9 @@ import {
   type NewMoveInRequest,
   rejectMoveIn,
   scheduleMoveIn,
-  type StaffMoveIn,
   submitMoveIn,
 } from '@/api/generated';
+import { useDetailMutation } from '@/queries/use-detail-mutation';
 
 function buildReviewKey(id: string) {
   return ['leases', 'staff-move-in', id];
@@ -30,24 +30,15 @@ export function useStaffMoveIn(id: string) {
 }
 
 export function useScheduleMoveIn(id: string) {
-  return useDecision(id, (body: MoveInDateRequest) => scheduleMoveIn(id, body));
+  return useDetailMutation(buildReviewKey(id), (body: MoveInDateRequest) =>
+    scheduleMoveIn(id, body),
+  );
 }
 
 export function useRejectMoveIn(id: string) {
-  return useDecision(id, (reason: string) => rejectMoveIn(id, { reason }));
+  return useDetailMutation(buildReviewKey(id), (reason: string) => rejectMoveIn(id, { reason }));
 }
 
 export function useHandOverKeys(id: string) {
-  return useDecision(id, (body: HandoverRequest) => handOverKeys(id, body));
-}
-
-function useDecision<Variables>(
-  id: string,
-  sendDecision: (variables: Variables) => Promise<StaffMoveIn>,
-) {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: sendDecision,
-    onSuccess: (review) => queryClient.setQueryData(buildReviewKey(id), review),
-  });
+  return useDetailMutation(buildReviewKey(id), (body: HandoverRequest) => handOverKeys(id, body));
 }

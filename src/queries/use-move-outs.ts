@@ -7,7 +7,6 @@ import {
   getMoveOutReview,
   type MoveOut,
   type MoveOutCompletionRequest,
-  type MoveOutReview,
   type NewMoveOutRequest,
   previewSettlement,
   recordMoveOut,
@@ -18,6 +17,7 @@ import {
   submitMoveOut,
   withdrawMoveOut,
 } from '@/api/generated';
+import { useDetailMutation } from '@/queries/use-detail-mutation';
 
 function buildReviewKey(moveOutId: string) {
   return ['leases', 'move-out-review', moveOutId];
@@ -54,35 +54,35 @@ export function useSettlementPreview(moveOut: MoveOut, deductions: SettlementLin
 }
 
 export function useRecordMoveOut(leaseId: string) {
-  return useReviewMutation((plan: NewMoveOutRequest) => recordMoveOut(leaseId, plan));
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (plan: NewMoveOutRequest) => recordMoveOut(leaseId, plan),
+    onSuccess: (review) => queryClient.setQueryData(buildReviewKey(review.moveOut.id), review),
+  });
 }
 
 /** Schedules a submitted move-out, or reschedules a scheduled one. */
 export function useSetVacatingDate({ id, status }: MoveOut) {
   const setDate = status === 'submitted' ? scheduleMoveOut : rescheduleMoveOut;
-  return useReviewMutation((vacatingDate: string) => setDate(id, { vacatingDate }));
-}
-
-export function useRejectMoveOut(moveOutId: string) {
-  return useReviewMutation((reason: string) => rejectMoveOut(moveOutId, { reason }));
-}
-
-export function useCancelMoveOut(moveOutId: string) {
-  return useReviewMutation((reason: string) => cancelMoveOut(moveOutId, { reason }));
-}
-
-export function useCompleteMoveOut(moveOutId: string) {
-  return useReviewMutation((completion: MoveOutCompletionRequest) =>
-    completeMoveOut(moveOutId, completion),
+  return useDetailMutation(buildReviewKey(id), (vacatingDate: string) =>
+    setDate(id, { vacatingDate }),
   );
 }
 
-function useReviewMutation<Variables>(
-  mutationFn: (variables: Variables) => Promise<MoveOutReview>,
-) {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn,
-    onSuccess: (review) => queryClient.setQueryData(buildReviewKey(review.moveOut.id), review),
-  });
+export function useRejectMoveOut(moveOutId: string) {
+  return useDetailMutation(buildReviewKey(moveOutId), (reason: string) =>
+    rejectMoveOut(moveOutId, { reason }),
+  );
+}
+
+export function useCancelMoveOut(moveOutId: string) {
+  return useDetailMutation(buildReviewKey(moveOutId), (reason: string) =>
+    cancelMoveOut(moveOutId, { reason }),
+  );
+}
+
+export function useCompleteMoveOut(moveOutId: string) {
+  return useDetailMutation(buildReviewKey(moveOutId), (completion: MoveOutCompletionRequest) =>
+    completeMoveOut(moveOutId, completion),
+  );
 }

@@ -14,7 +14,12 @@ import {
   sendRenewalOffer,
   withdrawRenewal,
 } from '@/api/generated';
-import { useLeaseMutation } from '@/queries/use-leases';
+import { useDetailMutation } from '@/queries/use-detail-mutation';
+import { buildLeaseKey } from '@/queries/use-leases';
+
+function buildReviewKey(renewalId: string) {
+  return ['leases', 'renewal-review', renewalId];
+}
 
 export function useRenewalOptions(leaseId: string) {
   return useQuery({
@@ -25,17 +30,17 @@ export function useRenewalOptions(leaseId: string) {
 }
 
 export function useAcceptOffer(leaseId: string) {
-  return useLeaseMutation((acceptance: OfferAcceptanceRequest) =>
+  return useDetailMutation(buildLeaseKey(leaseId), (acceptance: OfferAcceptanceRequest) =>
     acceptRenewalOffer(leaseId, acceptance),
   );
 }
 
 export function useDeclineOffer(leaseId: string) {
-  return useLeaseMutation(() => declineRenewalOffer(leaseId));
+  return useDetailMutation(buildLeaseKey(leaseId), () => declineRenewalOffer(leaseId));
 }
 
 export function useWithdrawRenewal(leaseId: string) {
-  return useLeaseMutation(() => withdrawRenewal(leaseId));
+  return useDetailMutation(buildLeaseKey(leaseId), () => withdrawRenewal(leaseId));
 }
 
 export function useOfferReview(leaseId: string) {
@@ -55,15 +60,17 @@ export function useSaveOffer(review: OfferReview) {
 
 export function useRenewalReview(renewalId: string) {
   return useQuery({
-    queryKey: ['leases', 'renewal-review', renewalId],
+    queryKey: buildReviewKey(renewalId),
     queryFn: () => getRenewalReview(renewalId),
   });
 }
 
 export function useApproveRenewal(renewalId: string) {
-  return useMutation({ mutationFn: () => approveRenewal(renewalId) });
+  return useDetailMutation(buildReviewKey(renewalId), () => approveRenewal(renewalId));
 }
 
 export function useRejectRenewal(renewalId: string) {
-  return useMutation({ mutationFn: (reason: string) => rejectRenewal(renewalId, { reason }) });
+  return useDetailMutation(buildReviewKey(renewalId), (reason: string) =>
+    rejectRenewal(renewalId, { reason }),
+  );
 }

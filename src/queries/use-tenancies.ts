@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import {
   addFee,
@@ -6,14 +6,17 @@ import {
   listLeaseCharges,
   type NewFeeRequest,
   searchTenancies,
+  type TenancySummary,
   voidCharge,
 } from '@/api/generated';
 import { useIdempotencyKey } from '@/hooks/use-idempotency-key';
-import { usePagedQuery } from '@/queries/paging';
+import { findCachedRow, usePagedQuery } from '@/queries/paging';
+
+const SEARCH_KEY = ['leases', 'tenancy-search'];
 
 export function useTenancySearch(search: string) {
   return usePagedQuery({
-    queryKey: ['leases', 'tenancy-search', search],
+    queryKey: [...SEARCH_KEY, search],
     fetchPage: (page) => searchTenancies({ search, page }),
     enabled: search !== '',
   });
@@ -30,6 +33,11 @@ export function useTenancy(leaseId: string) {
       return { ...tenancy, charges };
     },
   });
+}
+
+/** Returns the tenancy's search result, to show until its detail arrives. */
+export function useCachedTenancy(leaseId: string) {
+  return findCachedRow<TenancySummary>(useQueryClient(), SEARCH_KEY, leaseId);
 }
 
 export function useAddFee(leaseId: string) {

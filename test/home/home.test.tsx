@@ -1,7 +1,8 @@
 import type { Home } from '@/api/generated';
 
-import { buildCharge, buildHome, buildLease, buildLeaseCard, buildMoveRequest } from './builders';
+import { buildCharge, buildHome, buildLeaseCard } from './builders';
 import { api } from '../support/api';
+import { buildLease, buildMoveRequest } from '../support/leases';
 import { renderApp, screen, setOffline } from '../support/render-app';
 
 async function renderHome(fields: Partial<Home> = {}) {

@@ -1,7 +1,8 @@
 import type { IdentityDocument } from '@/api/generated';
 import { buildMovingInSteps } from '@/components/home/moving-in-steps';
 
-import { buildCharge, buildLease, buildMoveRequest } from './builders';
+import { buildCharge } from './builders';
+import { buildLease, buildMoveRequest } from '../support/leases';
 
 const DEPOSIT = buildCharge({ kind: 'deposit', amount: 6_000_00 });
 const SCHEDULED_MOVE = buildMoveRequest({ status: 'scheduled', scheduledDate: '2027-02-03' });

@@ -1,4 +1,4 @@
-import { describeRentChange } from '@/components/renewals/rent-change';
+import { calculateSuggestedRent, describeRentChange } from '@/components/renewals/rent-change';
 
 import { buildLeaseDetail } from './builders';
 import { api, getSentBodies } from '../support/api';
@@ -20,6 +20,13 @@ test.each([
   [120_010_00, 'AED 10 more than this year'],
 ])('a rent of %i fils after AED 120,000 reads "%s"', (newRent, expected) => {
   expect(describeRentChange(120_000_00, newRent)).toBe(expected);
+});
+
+test.each([
+  [0, 100_000_01],
+  [3, 103_000_00],
+])('AED 100,000.01 raised by %i percent is suggested as %i fils', (percentage, expected) => {
+  expect(calculateSuggestedRent(100_000_01, percentage)).toBe(expected);
 });
 
 test('Renew shows on the first day of the window', async () => {

@@ -46,6 +46,12 @@ def create_move_out(*, lease_id: str) -> dict[str, Any]:
     return {"id": tenancy.create_move_out(Lease.objects.get(id=lease_id)).id}
 
 
+def create_scheduled_move_out(*, lease_id: str) -> dict[str, Any]:
+    vacating_date = timezone.localdate() + timedelta(days=30)
+    lease = Lease.objects.get(id=lease_id)
+    return {"id": tenancy.create_scheduled_move_out(lease, vacating_date).id}
+
+
 def expire_visa(*, lease_id: str) -> dict[str, Any]:
     resident = Lease.objects.get(id=lease_id).user
     yesterday = timezone.localdate() - timedelta(days=1)

@@ -4,10 +4,8 @@ import type { UnitDetail } from '@/api/generated';
 import { ApplicationForm } from '@/components/applications/application-form';
 import { LeaseTerms } from '@/components/applications/lease-terms';
 import { QueryScreen } from '@/components/layout/query-state';
-import { Screen } from '@/components/layout/screen';
-import { ScrollContent } from '@/components/layout/scroll-content';
 import { SuccessScreen } from '@/components/layout/success-screen';
-import { StateView } from '@/components/ui/state-view';
+import { UnavailableScreen } from '@/components/layout/unavailable-screen';
 import { findApplicationBlocker } from '@/components/units/application-blocker';
 import { buildInstalmentOptions, UNIT_NOT_FOUND } from '@/components/units/unit-labels';
 import { useSubmitApplication } from '@/queries/use-applications';
@@ -16,20 +14,14 @@ import { useUnit } from '@/queries/use-units';
 export function ApplicationScreen() {
   const params = useLocalSearchParams<{ id: string; instalments?: string }>();
   const query = useUnit(params.id);
-  const submit = useSubmitApplication();
+  const submission = useSubmitApplication();
 
   function renderApplication(detail: UnitDetail) {
     const { unit } = detail;
     // The user's own reservation can arrive in a live update before the response does.
-    const blocker = submit.isPending ? null : findApplicationBlocker(detail);
+    const blocker = submission.isPending ? null : findApplicationBlocker(detail);
     if (blocker) {
-      return (
-        <Screen title={`Apply for ${unit.code}`}>
-          <ScrollContent query={query}>
-            <StateView {...blocker} />
-          </ScrollContent>
-        </Screen>
-      );
+      return <UnavailableScreen title={`Apply for ${unit.code}`} query={query} state={blocker} />;
     }
     const chosenOption = buildInstalmentOptions(unit).find(
       ({ value }) => value === Number(params.instalments),
@@ -38,20 +30,20 @@ export function ApplicationScreen() {
       <ApplicationForm
         detail={detail}
         initialInstalments={chosenOption?.value ?? unit.maxInstalments}
-        onSubmit={submit.mutateAsync}
+        onSubmit={submission.mutateAsync}
       />
     );
   }
 
-  if (submit.isSuccess) {
+  if (submission.isSuccess) {
     return (
       <SuccessScreen
         screenTitle="Application"
         title="Application sent"
-        message={`${submit.data.unit.code} is reserved for you while we review it. There's nothing to pay until you're approved.`}
+        message={`${submission.data.unit.code} is reserved for you while we review it. There's nothing to pay until you're approved.`}
         onDone={() => router.dismissTo('/')}
       >
-        <LeaseTerms lease={submit.data} />
+        <LeaseTerms lease={submission.data} />
       </SuccessScreen>
     );
   }

@@ -16,7 +16,7 @@ interface LeaseSheetProps extends SheetControls {
 }
 
 export function WithdrawApplicationSheet({ lease, ...sheetProps }: LeaseSheetProps) {
-  const withdraw = useWithdrawApplication(lease.id);
+  const withdrawal = useWithdrawApplication(lease.id);
   return (
     <ConfirmSheet
       {...sheetProps}
@@ -26,7 +26,7 @@ export function WithdrawApplicationSheet({ lease, ...sheetProps }: LeaseSheetPro
       cancelLabel="Keep it"
       isDestructive
       onConfirm={async () => {
-        await withdraw.mutateAsync();
+        await withdrawal.mutateAsync();
         showSuccess('Application withdrawn');
       }}
     />
@@ -34,7 +34,7 @@ export function WithdrawApplicationSheet({ lease, ...sheetProps }: LeaseSheetPro
 }
 
 export function ApproveApplicationSheet({ lease, ...sheetProps }: LeaseSheetProps) {
-  const approve = useApproveApplication(lease.id);
+  const approval = useApproveApplication(lease.id);
   return (
     <ConfirmSheet
       {...sheetProps}
@@ -42,7 +42,7 @@ export function ApproveApplicationSheet({ lease, ...sheetProps }: LeaseSheetProp
       message={`The applicant will have 7 days to pay the ${formatAmount(lease.depositAmount)} deposit.`}
       confirmLabel="Approve application"
       onConfirm={async () => {
-        await approve.mutateAsync();
+        await approval.mutateAsync();
         showSuccess('Application approved');
       }}
     />
@@ -50,7 +50,7 @@ export function ApproveApplicationSheet({ lease, ...sheetProps }: LeaseSheetProp
 }
 
 export function RejectApplicationSheet({ lease, ...sheetProps }: LeaseSheetProps) {
-  const reject = useRejectApplication(lease.id);
+  const rejection = useRejectApplication(lease.id);
   return (
     <ReasonSheet
       {...sheetProps}
@@ -58,7 +58,7 @@ export function RejectApplicationSheet({ lease, ...sheetProps }: LeaseSheetProps
       message={`${lease.unit.code} is listed again at once. The applicant will see your reason.`}
       submitLabel="Reject application"
       onSubmit={async (reason) => {
-        await reject.mutateAsync(reason);
+        await rejection.mutateAsync(reason);
         showSuccess('Application rejected');
       }}
     />
@@ -66,7 +66,7 @@ export function RejectApplicationSheet({ lease, ...sheetProps }: LeaseSheetProps
 }
 
 export function CancelLeaseSheet({ lease, ...sheetProps }: LeaseSheetProps) {
-  const cancel = useCancelApprovedLease(lease.id);
+  const cancellation = useCancelApprovedLease(lease.id);
   return (
     <ReasonSheet
       {...sheetProps}
@@ -74,7 +74,7 @@ export function CancelLeaseSheet({ lease, ...sheetProps }: LeaseSheetProps) {
       message={`${lease.unit.code} is listed again, unpaid charges are voided and anything paid is flagged for refund. The applicant will see your reason.`}
       submitLabel="Cancel lease"
       onSubmit={async (reason) => {
-        await cancel.mutateAsync(reason);
+        await cancellation.mutateAsync(reason);
         showSuccess('Lease cancelled');
       }}
     />

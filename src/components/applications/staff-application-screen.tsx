@@ -1,5 +1,3 @@
-import { router } from 'expo-router';
-
 import type { Lease, StaffApplication } from '@/api/generated';
 import {
   ApproveApplicationSheet,
@@ -14,17 +12,16 @@ import { QueryScreen } from '@/components/layout/query-state';
 import { Screen } from '@/components/layout/screen';
 import type { ScreenQuery } from '@/components/layout/screen-query';
 import { ScrollContent } from '@/components/layout/scroll-content';
-import { LEASE_STATUS_PILLS } from '@/components/leases/lease-pills';
+import { LeaseSummaryCard } from '@/components/leases/lease-summary-card';
+import { OpenTenancyButton } from '@/components/tenancies/open-tenancy-button';
 import { Banner } from '@/components/ui/banner';
-import { Button, WriteButton } from '@/components/ui/button';
+import { WriteButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { DecisionHistory } from '@/components/ui/decision-history';
 import { DetailRow } from '@/components/ui/detail-row';
 import { PersonCard } from '@/components/ui/person-card';
-import { Pill } from '@/components/ui/pill';
 import { Section } from '@/components/ui/section';
 import { Row } from '@/components/ui/stack';
-import { UnitSummaryCard } from '@/components/units/unit-summary-card';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useRouteId } from '@/hooks/use-route-id';
 import { useStaffApplication } from '@/queries/use-applications';
@@ -65,12 +62,7 @@ function ApplicationReview({ review, query }: { review: StaffApplication; query:
             onPress={cancelSheet.open}
           />
         )}
-        <Button
-          label="Open tenancy"
-          variant="secondary"
-          isFlexible
-          onPress={() => router.push(`/staff/tenancies/${lease.id}`)}
-        />
+        <OpenTenancyButton leaseId={lease.id} isFlexible />
       </Row>
     );
   }
@@ -80,10 +72,7 @@ function ApplicationReview({ review, query }: { review: StaffApplication; query:
       <ScrollContent query={query}>
         <StatusBanner lease={lease} />
         <DepositBanner lease={lease} deposit={deposit} />
-        <UnitSummaryCard
-          unit={lease.unit}
-          trailing={<Pill {...LEASE_STATUS_PILLS[lease.status]} />}
-        />
+        <LeaseSummaryCard lease={lease} />
         <PersonCard person={applicant} />
         <LeaseTerms lease={lease}>
           <DetailRow label="Applied" value={formatDate(lease.createdAt)} />

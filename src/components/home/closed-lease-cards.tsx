@@ -45,7 +45,10 @@ export function EndedCard({ lease }: { lease: Lease }) {
         Thank you for living with us. Your settlement and receipts stay here for you.
       </Text>
       <Column gap="sm">
-        <Button label="See your settlement" onPress={() => router.push(`/leases/${lease.id}`)} />
+        <Button
+          label="See your settlement"
+          onPress={() => router.push(`/leases/${lease.id}/move-out`)}
+        />
         <Button label="Find a home" variant="secondary" onPress={openUnitSearch} />
       </Column>
     </ClosedLeaseCard>

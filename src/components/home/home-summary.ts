@@ -3,11 +3,12 @@ import { getNow } from '@/utils/dates';
 import { getFirstName, joinParts } from '@/utils/text';
 
 export function buildGreeting(fullName: string): string {
-  const hour = getNow().hour();
-  const isMorning = hour >= 4 && hour < 12;
-  const isAfternoon = hour >= 12 && hour < 17;
-  const period = (isMorning && 'morning') || (isAfternoon && 'afternoon') || 'evening';
-  return `Good ${period}, ${getFirstName(fullName)}`;
+  return `Good ${getDayPeriod(getNow().hour())}, ${getFirstName(fullName)}`;
+}
+
+function getDayPeriod(hour: number): string {
+  if (hour < 4 || hour >= 17) return 'evening';
+  return hour < 12 ? 'morning' : 'afternoon';
 }
 
 /** Returns the line under the greeting. */

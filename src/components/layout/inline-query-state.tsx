@@ -4,22 +4,26 @@ import { View } from 'react-native';
 import type { ScreenQuery } from '@/components/layout/screen-query';
 import { Banner } from '@/components/ui/banner';
 
-interface InlineQueryStateProps<Data> {
-  query: ScreenQuery<Data>;
+interface InlineQueryFallbackProps {
+  query: ScreenQuery;
   /** What the query loads, to complete "We couldn't load …": "the slots". */
   subject: string;
   skeleton: ReactNode;
+}
+
+interface InlineQueryStateProps<Data> extends InlineQueryFallbackProps {
+  query: ScreenQuery<Data>;
   children: (data: Data) => ReactNode;
 }
 
 /** Like `QueryState`, for one section of a screen that has otherwise loaded. */
-export function InlineQueryState<Data>({
-  query,
-  subject,
-  skeleton,
-  children,
-}: InlineQueryStateProps<Data>) {
-  if (query.data !== undefined) return children(query.data);
+export function InlineQueryState<Data>({ children, ...props }: InlineQueryStateProps<Data>) {
+  const { data } = props.query;
+  return data === undefined ? <InlineQueryFallback {...props} /> : children(data);
+}
+
+/** The loading, error or offline state of a query that has no data. */
+export function InlineQueryFallback({ query, subject, skeleton }: InlineQueryFallbackProps) {
   if (query.isPaused) {
     return <Banner tone="neutral" message={`We'll load ${subject} when you're back online.`} />;
   }

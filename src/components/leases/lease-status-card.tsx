@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react';
 
 import type { Lease } from '@/api/generated';
-import { LEASE_STATUS_PILLS } from '@/components/leases/lease-pills';
-import { Divider } from '@/components/ui/card';
-import { Pill } from '@/components/ui/pill';
+import { LeaseSummaryCard } from '@/components/leases/lease-summary-card';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { UnitSummaryCard } from '@/components/units/unit-summary-card';
 
 interface LeaseStatusCardProps {
   lease: Lease;
@@ -18,8 +15,7 @@ interface LeaseStatusCardProps {
 
 export function LeaseStatusCard({ lease, title, message, children }: LeaseStatusCardProps) {
   return (
-    <UnitSummaryCard unit={lease.unit} trailing={<Pill {...LEASE_STATUS_PILLS[lease.status]} />}>
-      <Divider />
+    <LeaseSummaryCard lease={lease}>
       <Column gap="xs">
         <Text variant="heading" role="heading">
           {title}
@@ -29,6 +25,6 @@ export function LeaseStatusCard({ lease, title, message, children }: LeaseStatus
         </Text>
       </Column>
       {children}
-    </UnitSummaryCard>
+    </LeaseSummaryCard>
   );
 }

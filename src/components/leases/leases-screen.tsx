@@ -6,12 +6,10 @@ import { PagedList } from '@/components/layout/paged-list';
 import { Screen } from '@/components/layout/screen';
 import { formatHome, formatTerm } from '@/components/leases/lease-labels';
 import { LEASE_STATUS_PILLS } from '@/components/leases/lease-pills';
-import { Divider } from '@/components/ui/card';
+import { LeaseSummaryCard } from '@/components/leases/lease-summary-card';
 import { DetailRow } from '@/components/ui/detail-row';
-import { Pill } from '@/components/ui/pill';
 import { Section } from '@/components/ui/section';
 import { Touchable } from '@/components/ui/touchable';
-import { UnitSummaryCard } from '@/components/units/unit-summary-card';
 import { useLeases } from '@/queries/use-leases';
 import { formatAmount } from '@/utils/numbers';
 
@@ -45,11 +43,10 @@ function LeaseCard({ lease }: { lease: Lease }) {
       label={`${formatHome(lease.unit)}, ${pill.label}, ${formatTerm(lease)}`}
       onPress={() => router.push(`/leases/${lease.id}`)}
     >
-      <UnitSummaryCard unit={lease.unit} trailing={<Pill {...pill} />}>
-        <Divider />
+      <LeaseSummaryCard lease={lease}>
         <DetailRow label="Term" value={formatTerm(lease)} isCompact />
         <DetailRow label="Annual rent" value={formatAmount(lease.annualRent)} isCompact />
-      </UnitSummaryCard>
+      </LeaseSummaryCard>
     </Touchable>
   );
 }

@@ -5,15 +5,15 @@ import { usePayCharge } from '@/queries/use-charges';
 import { formatShortDate } from '@/utils/dates';
 
 export function DepositReminder({ plan: { lease, deposit } }: { plan: MoveInPlan }) {
-  const pay = usePayCharge();
+  const payment = usePayCharge();
   const isOnline = useIsOnline();
   if (deposit?.status !== 'due' || !lease.depositDeadlineDate) return null;
-  const canPay = isOnline && !pay.isPending;
+  const canPay = isOnline && !payment.isPending;
   return (
     <Banner
       tone="warning"
       message={`Pay your deposit by ${formatShortDate(lease.depositDeadlineDate)} to keep this home.`}
-      action={canPay ? { label: 'Pay', onPress: () => pay.mutate(deposit.id) } : undefined}
+      action={canPay ? { label: 'Pay', onPress: () => payment.mutate(deposit.id) } : undefined}
     />
   );
 }

@@ -5,10 +5,6 @@ export function getKeyDate({ scheduledDate, requestedDate }: MoveRequest): strin
   return scheduledDate ?? requestedDate;
 }
 
-export function isOpenMoveIn({ status }: MoveRequest): boolean {
-  return status === 'submitted' || status === 'scheduled';
-}
-
 /** Returns `preferredDate`, or the window's first day if `preferredDate` has passed. */
 export function getDefaultKeyDate(preferredDate: string, { earliestDate }: DateWindow): string {
   return preferredDate < earliestDate ? earliestDate : preferredDate;

@@ -5,37 +5,33 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 
 import type { Lease, MoveInPlan } from '@/api/generated';
 import { QueryScreen } from '@/components/layout/query-state';
-import { Screen } from '@/components/layout/screen';
-import { ScrollContent } from '@/components/layout/scroll-content';
 import { SuccessScreen } from '@/components/layout/success-screen';
+import { UnavailableScreen } from '@/components/layout/unavailable-screen';
+import { isOpenMove } from '@/components/leases/lease-stage';
 import { DepositReminder } from '@/components/move-in/deposit-reminder';
-import { isOpenMoveIn } from '@/components/move-in/key-date';
 import { KeyDateCard } from '@/components/move-in/key-date-card';
 import { MoveInForm } from '@/components/move-in/move-in-form';
 import { MoveInStatus } from '@/components/move-in/move-in-status';
-import { StateView, type StateViewProps } from '@/components/ui/state-view';
+import type { StateViewProps } from '@/components/ui/state-view';
 import { useRouteId } from '@/hooks/use-route-id';
 import { useMoveInPlan, useSubmitMoveIn } from '@/queries/use-move-ins';
 
 export function MoveInScreen() {
   const leaseId = useRouteId();
   const query = useMoveInPlan(leaseId);
-  const submit = useSubmitMoveIn(leaseId);
+  const submission = useSubmitMoveIn(leaseId);
 
   function renderMoveIn(plan: MoveInPlan) {
     const { lease, moveRequest } = plan;
     if (lease.status !== 'approved') {
       return (
-        <Screen title="Move-in" query={query}>
-          <ScrollContent query={query}>
-            <StateView {...buildUnavailableState(lease)} />
-          </ScrollContent>
-        </Screen>
+        <UnavailableScreen title="Move-in" query={query} state={buildUnavailableState(lease)} />
       );
     }
     // A decision on the new request replaces the success screen.
-    const isDecided = moveRequest?.id === submit.data?.id && moveRequest?.status !== 'submitted';
-    if (submit.isSuccess && !isDecided) {
+    const isDecided =
+      moveRequest?.id === submission.data?.id && moveRequest?.status !== 'submitted';
+    if (submission.isSuccess && !isDecided) {
       return (
         <SuccessScreen
           screenTitle="Move-in"
@@ -44,14 +40,14 @@ export function MoveInScreen() {
           onDone={() => router.dismissTo('/')}
         >
           <DepositReminder plan={plan} />
-          <KeyDateCard moveIn={submit.data} />
+          <KeyDateCard moveIn={submission.data} />
         </SuccessScreen>
       );
     }
-    if (moveRequest && isOpenMoveIn(moveRequest) && !submit.isPending) {
+    if (moveRequest && isOpenMove(moveRequest) && !submission.isPending) {
       return <MoveInStatus plan={plan} moveIn={moveRequest} query={query} />;
     }
-    return <MoveInForm plan={plan} onSubmit={submit.mutateAsync} />;
+    return <MoveInForm plan={plan} onSubmit={submission.mutateAsync} />;
   }
 
   return (

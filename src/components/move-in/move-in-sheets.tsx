@@ -59,7 +59,7 @@ export function ScheduleMoveInSheet({ review, ...sheetProps }: MoveInSheetProps)
 }
 
 export function RejectMoveInSheet({ review, ...sheetProps }: MoveInSheetProps) {
-  const reject = useRejectMoveIn(review.moveRequest.id);
+  const rejection = useRejectMoveIn(review.moveRequest.id);
   return (
     <ReasonSheet
       {...sheetProps}
@@ -67,7 +67,7 @@ export function RejectMoveInSheet({ review, ...sheetProps }: MoveInSheetProps) {
       message="The lease stays approved. The tenant will see your reason and can ask again."
       submitLabel="Reject move-in"
       onSubmit={async (reason) => {
-        await reject.mutateAsync(reason);
+        await rejection.mutateAsync(reason);
         showSuccess('Move-in rejected');
       }}
     />

@@ -1,5 +1,3 @@
-import { router } from 'expo-router';
-
 import type { StaffMoveIn } from '@/api/generated';
 import { DepositBanner } from '@/components/applications/deposit-banner';
 import { LeaseTerms } from '@/components/applications/lease-terms';
@@ -8,14 +6,15 @@ import { QueryScreen } from '@/components/layout/query-state';
 import { Screen } from '@/components/layout/screen';
 import type { ScreenQuery } from '@/components/layout/screen-query';
 import { ScrollContent } from '@/components/layout/scroll-content';
-import { isOpenMoveIn } from '@/components/move-in/key-date';
+import { isOpenMove } from '@/components/leases/lease-stage';
 import { KeyDateCard } from '@/components/move-in/key-date-card';
 import {
   HandOverSheet,
   RejectMoveInSheet,
   ScheduleMoveInSheet,
 } from '@/components/move-in/move-in-sheets';
-import { Button, WriteButton } from '@/components/ui/button';
+import { OpenTenancyButton } from '@/components/tenancies/open-tenancy-button';
+import { WriteButton } from '@/components/ui/button';
 import { DecisionHistory } from '@/components/ui/decision-history';
 import { DetailRow } from '@/components/ui/detail-row';
 import { PersonCard } from '@/components/ui/person-card';
@@ -40,12 +39,18 @@ function MoveInReview({ review, query }: { review: StaffMoveIn; query: ScreenQue
   const scheduleSheet = useDisclosure();
   const rejectSheet = useDisclosure();
   const handOverSheet = useDisclosure();
-  const isOpen = isOpenMoveIn(moveRequest);
+  const isOpen = isOpenMove(moveRequest);
+  const isUndecided = moveRequest.status === 'submitted';
 
   const footer = isOpen ? (
     <Row>
-      <WriteButton label="Reject" variant="secondary" onPress={rejectSheet.open} />
-      {moveRequest.status === 'submitted' ? (
+      <WriteButton
+        label="Reject"
+        variant="secondary"
+        isFlexible={isUndecided}
+        onPress={rejectSheet.open}
+      />
+      {isUndecided ? (
         <WriteButton label="Approve" isFlexible onPress={scheduleSheet.open} />
       ) : (
         <WriteButton
@@ -57,11 +62,7 @@ function MoveInReview({ review, query }: { review: StaffMoveIn; query: ScreenQue
       )}
     </Row>
   ) : (
-    <Button
-      label="Open tenancy"
-      variant="secondary"
-      onPress={() => router.push(`/staff/tenancies/${lease.id}`)}
-    />
+    <OpenTenancyButton leaseId={lease.id} />
   );
 
   return (

@@ -7,8 +7,8 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { LeaseDetail, MoveOut } from '@/api/generated';
 import { QueryScreen } from '@/components/layout/query-state';
 import { SuccessScreen } from '@/components/layout/success-screen';
-import { isMoveOutOpen } from '@/components/leases/lease-stage';
-import { UnavailableScreen } from '@/components/leases/unavailable-screen';
+import { UnavailableScreen } from '@/components/layout/unavailable-screen';
+import { isOpenMove } from '@/components/leases/lease-stage';
 import { buildEnquiryAction } from '@/components/move-out/enquiry-action';
 import { MoveOutForm } from '@/components/move-out/move-out-form';
 import { MoveOutProgressScreen } from '@/components/move-out/move-out-progress-screen';
@@ -42,7 +42,7 @@ export function MoveOutScreen() {
         />
       );
     }
-    if (moveOut && isMoveOutOpen(moveOut)) {
+    if (moveOut && isOpenMove(moveOut)) {
       return <MoveOutProgressScreen query={query} lease={lease} moveOut={moveOut} />;
     }
     const blocker = findMoveOutBlocker(detail);

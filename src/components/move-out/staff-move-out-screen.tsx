@@ -9,6 +9,7 @@ import { MoveOutSummaryCard } from '@/components/move-out/move-out-summary-card'
 import { SettlementPreview } from '@/components/move-out/settlement-preview';
 import { SettlementStatement } from '@/components/move-out/settlement-statement';
 import { VacatingDateSheet } from '@/components/move-out/vacating-date-sheet';
+import { OpenTenancyButton } from '@/components/tenancies/open-tenancy-button';
 import { WriteButton } from '@/components/ui/button';
 import { DecisionHistory } from '@/components/ui/decision-history';
 import { PersonCard } from '@/components/ui/person-card';
@@ -35,7 +36,13 @@ export function StaffMoveOutScreen() {
       <Screen
         title={TITLE}
         query={query}
-        footer={isUndecided && <DecisionButtons review={review} />}
+        footer={
+          isUndecided ? (
+            <DecisionButtons review={review} />
+          ) : (
+            <OpenTenancyButton leaseId={tenancy.lease.id} />
+          )
+        }
       >
         <ScrollContent query={query}>
           <PersonCard person={tenancy.resident} />

@@ -1,18 +1,12 @@
-import { useWindowDimensions } from 'react-native';
-
 import { Text } from '@/components/ui/text';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { formatAmount } from '@/utils/numbers';
 
-/** On a narrower window a seven-figure amount does not fit one line of the display size. */
-const MIN_WIDTH_FOR_DISPLAY = 360;
-
+/** On a narrow window a seven-figure amount does not fit one line of the display size. */
 export function AmountText({ amount, isCentered }: { amount: number; isCentered?: boolean }) {
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   return (
-    <Text
-      variant={width / fontScale >= MIN_WIDTH_FOR_DISPLAY ? 'display' : 'title'}
-      isCentered={isCentered}
-    >
+    <Text variant={isNarrow ? 'title' : 'display'} isCentered={isCentered}>
       {formatAmount(amount)}
     </Text>
   );

@@ -2,18 +2,16 @@ import type { LucideIcon } from 'lucide-react-native';
 import House from 'lucide-react-native/icons/house';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Charge, ChargeKind } from '@/api/generated';
 import { getChargePill } from '@/components/payments/charge-pill';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { formatDate } from '@/utils/dates';
 import { formatAmount } from '@/utils/numbers';
 import { joinParts } from '@/utils/text';
-
-/** On a narrower window the icon would leave no room for the title beside the amount. */
-const MIN_WIDTH_WITH_ICON = 360;
 
 export const CHARGE_KIND_ICONS: Record<ChargeKind, LucideIcon> = {
   deposit: ShieldCheck,
@@ -30,12 +28,12 @@ interface ChargeRowProps {
 
 /** A row of a `CardList`. */
 export function ChargeRow({ charge, caption, onPress }: ChargeRowProps) {
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const { label, tone } = getChargePill(charge);
   const amount = formatAmount(charge.amount);
   return (
     <ListRow
-      icon={width / fontScale >= MIN_WIDTH_WITH_ICON ? CHARGE_KIND_ICONS[charge.kind] : undefined}
+      icon={isNarrow ? undefined : CHARGE_KIND_ICONS[charge.kind]}
       tone={tone}
       title={charge.kind === 'rent' ? charge.title.replace('instalment ', '') : charge.title}
       subtitle={joinParts(charge.paidAt ? `Paid ${formatDate(charge.paidAt)}` : label, caption)}

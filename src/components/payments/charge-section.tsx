@@ -21,14 +21,26 @@ export function ChargeSection({ title, charges, showsUnitName }: ChargeSectionPr
     <Section title={title}>
       <CardList>
         {charges.map((charge) => (
-          <ChargeRow
-            key={charge.id}
-            charge={charge}
-            caption={showsUnitName ? charge.unitName : undefined}
-            onPress={() => router.push(`/charges/${charge.id}`)}
-          />
+          <OwnChargeRow key={charge.id} charge={charge} showsUnitName={showsUnitName} />
         ))}
       </CardList>
     </Section>
+  );
+}
+
+/** A `ChargeRow` that opens the charge, for its payer. */
+export function OwnChargeRow({
+  charge,
+  showsUnitName,
+}: {
+  charge: OwnCharge;
+  showsUnitName: boolean;
+}) {
+  return (
+    <ChargeRow
+      charge={charge}
+      caption={showsUnitName ? charge.unitName : undefined}
+      onPress={() => router.push(`/charges/${charge.id}`)}
+    />
   );
 }

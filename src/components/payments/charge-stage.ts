@@ -8,7 +8,7 @@ const CONFIRMATION_TIMEOUT_MS = 60_000;
 export type ChargeStage = 'due' | 'confirming' | 'slow' | 'processing' | 'failed' | 'paid' | 'void';
 
 /** A payment that the sheet submitted on this phone. */
-export interface Submission {
+interface Submission {
   time: number;
   hasTimedOut: boolean;
 }

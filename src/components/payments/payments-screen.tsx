@@ -9,7 +9,7 @@ import type { ScreenQuery } from '@/components/layout/screen-query';
 import { ScrollContent } from '@/components/layout/scroll-content';
 import { hasSeveralUnits } from '@/components/payments/charge-section';
 import { DueView } from '@/components/payments/due-view';
-import { HistoryView } from '@/components/payments/history-view';
+import { HistoryList } from '@/components/payments/history-list';
 import { NextChargeCard } from '@/components/payments/next-charge-card';
 import { RefundBanners } from '@/components/payments/refund-banners';
 import { CardList } from '@/components/ui/card';
@@ -56,8 +56,8 @@ interface LedgerProps {
 function OpenLedger({ dues, duesQuery, historyQuery }: LedgerProps) {
   const [view, setView] = useState<PaymentsView>('due');
   const nextCharge = dues.charges.find((charge) => !charge.isAwaitingDeposit);
-  return (
-    <ScrollContent query={view === 'due' ? duesQuery : historyQuery}>
+  const header = (
+    <>
       {nextCharge ? (
         <NextChargeCard
           key={nextCharge.id}
@@ -68,11 +68,14 @@ function OpenLedger({ dues, duesQuery, historyQuery }: LedgerProps) {
         <NothingDueCard />
       )}
       <SegmentedControl options={VIEW_OPTIONS} value={view} onChange={setView} />
-      {view === 'due' ? (
-        <DueView dues={dues} nextChargeId={nextCharge?.id} />
-      ) : (
-        <HistoryView query={historyQuery} />
-      )}
+    </>
+  );
+
+  if (view === 'history') return <HistoryList query={historyQuery} header={header} />;
+  return (
+    <ScrollContent query={duesQuery}>
+      {header}
+      <DueView dues={dues} nextChargeId={nextCharge?.id} />
     </ScrollContent>
   );
 }
@@ -86,13 +89,13 @@ function SettledLedger({ dues, duesQuery, historyQuery }: LedgerProps) {
       </ScrollContent>
     );
   }
-  return (
-    <ScrollContent query={duesQuery}>
+  const header = (
+    <>
       {historyQuery.data && <NothingDueCard />}
       <RefundBanners refunds={dues.refunds} />
-      <HistoryView query={historyQuery} />
-    </ScrollContent>
+    </>
   );
+  return <HistoryList query={historyQuery} header={header} />;
 }
 
 function NothingDueCard() {

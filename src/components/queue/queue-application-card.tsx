@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Document, Lease, QueueItem } from '@/api/generated';
 import { IDENTITY_TYPES } from '@/components/documents/document';
+import { formatRent } from '@/components/leases/lease-labels';
 import { Photo } from '@/components/media/photo';
 import { describeQueueItem } from '@/components/queue/queue-items';
 import { WriteButton } from '@/components/ui/button';
@@ -16,7 +17,6 @@ import { radius, sizes, spacing } from '@/constants/theme';
 import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useStaffApplication } from '@/queries/use-applications';
 import { formatDate } from '@/utils/dates';
-import { formatPrice } from '@/utils/numbers';
 import { joinParts } from '@/utils/text';
 
 const PENDING_VALUE = '…';
@@ -55,11 +55,7 @@ export function QueueApplicationCard({ item, onApprove, onReject }: QueueApplica
           label="Starts"
           value={lease ? formatDate(lease.startDate) : PENDING_VALUE}
         />
-        <DetailRow
-          isCompact
-          label="Rent"
-          value={lease ? `${formatPrice(lease.annualRent)} in ${lease.instalments}` : PENDING_VALUE}
-        />
+        <DetailRow isCompact label="Rent" value={lease ? formatRent(lease) : PENDING_VALUE} />
       </Column>
       <Row style={styles.actions}>
         <WriteButton

@@ -9,12 +9,12 @@ import { useDeclineOffer } from '@/queries/use-renewals';
 import { showSuccess } from '@/utils/feedback';
 
 export function OfferActions({ detail: { lease, offer } }: { detail: LeaseDetail }) {
-  const decline = useDeclineOffer(lease.id);
+  const refusal = useDeclineOffer(lease.id);
   const declineSheet = useDisclosure();
   const openRenew = () => router.push(`/leases/${lease.id}/renew`);
 
   async function declineOffer() {
-    await decline.mutateAsync();
+    await refusal.mutateAsync();
     showSuccess('Offer declined. Next, plan your move-out.');
   }
 

@@ -39,11 +39,12 @@ export function RenewForm(props: RenewFormProps) {
 
 function LoadedRenewForm({
   title,
-  detail: { lease, nextTerm },
+  detail,
   onAccept,
   query,
   options: { annualRent, plans, expiredDocumentTypes },
 }: RenewFormProps & { query: ScreenQuery; options: RenewalOptions }) {
+  const { lease, nextTerm } = detail;
   const form = useForm({
     defaultValues: { instalments: Math.min(lease.instalments, plans.length) },
   });
@@ -57,7 +58,7 @@ function LoadedRenewForm({
   const footer = (
     <>
       <Text variant="small" color="textSecondary" isCentered>
-        {isBlocked ? 'Update your documents first' : describeAcceptance(nextTerm.startDate)}
+        {isBlocked ? 'Update your documents first' : describeAcceptance(detail)}
       </Text>
       <FormActions submission={submission} label="Accept offer" isDisabled={isBlocked} />
     </>
@@ -97,8 +98,9 @@ function LoadedRenewForm({
   );
 }
 
-function describeAcceptance(startDate: string): string {
-  return countDaysUntil(startDate) > 0
+/** A backdated renewal starts at once, unless staff have rejected an earlier one. */
+function describeAcceptance({ nextTerm, renewal }: LeaseDetail): string {
+  return countDaysUntil(nextTerm.startDate) > 0 || renewal?.status === 'rejected'
     ? 'You can withdraw until we approve it'
     : 'Your new lease starts as soon as you accept';
 }

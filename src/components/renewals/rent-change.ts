@@ -8,3 +8,9 @@ export function describeRentChange(currentRent: number, newRent: number): string
   const size = percentage === 0 ? formatPrice(difference) : `${percentage}%`;
   return `${size} ${newRent > currentRent ? 'more' : 'less'} than this year`;
 }
+
+/** Returns `currentRent` in fils, raised by `percentage`. A raised rent is in whole dirhams. */
+export function calculateSuggestedRent(currentRent: number, percentage: number): number {
+  if (percentage === 0) return currentRent;
+  return Math.round((currentRent * (100 + percentage)) / 10_000) * 100;
+}

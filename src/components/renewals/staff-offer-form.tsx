@@ -9,7 +9,7 @@ import { FormScreen } from '@/components/form/form-screen';
 import { TextField } from '@/components/form/text-field';
 import type { ScreenQuery } from '@/components/layout/screen-query';
 import { formatDaysLeft, formatTerm } from '@/components/leases/lease-labels';
-import { describeRentChange } from '@/components/renewals/rent-change';
+import { calculateSuggestedRent, describeRentChange } from '@/components/renewals/rent-change';
 import { ResidentStandingCard } from '@/components/renewals/resident-standing-card';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -82,14 +82,14 @@ export function StaffOfferForm({ title, query, review }: StaffOfferFormProps) {
       />
       <Row role="radiogroup" aria-label="Suggested rents" isWrapping>
         {SUGGESTED_INCREASES.map((percentage) => {
-          const dirhams = Math.round((lease.annualRent * (100 + percentage)) / 100 / 100);
+          const rent = calculateSuggestedRent(lease.annualRent, percentage);
           return (
             <Chip
               key={percentage}
               label={percentage === 0 ? 'Same rent' : `+${percentage}%`}
-              isSelected={typedRent === dirhams * 100}
+              isSelected={typedRent === rent}
               onPress={() =>
-                form.setValue('annualRent', formatNumber(dirhams), { shouldValidate: true })
+                form.setValue('annualRent', formatNumber(rent / 100), { shouldValidate: true })
               }
             />
           );

@@ -6,7 +6,7 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 
 import type { OfferReview } from '@/api/generated';
 import { QueryScreen } from '@/components/layout/query-state';
-import { UnavailableScreen } from '@/components/leases/unavailable-screen';
+import { UnavailableScreen } from '@/components/layout/unavailable-screen';
 import { StaffOfferForm } from '@/components/renewals/staff-offer-form';
 import type { StateViewProps } from '@/components/ui/state-view';
 import { useRouteId } from '@/hooks/use-route-id';

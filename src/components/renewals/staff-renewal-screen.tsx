@@ -3,12 +3,13 @@ import { ReasonSheet } from '@/components/form/reason-sheet';
 import { QueryScreen } from '@/components/layout/query-state';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
-import { formatHome, formatTerm } from '@/components/leases/lease-labels';
+import { formatHome, formatRent, formatTerm } from '@/components/leases/lease-labels';
 import { LEASE_STATUS_PILLS } from '@/components/leases/lease-pills';
 import { LeaseSchedule } from '@/components/leases/lease-schedule';
 import { RentCard } from '@/components/renewals/rent-card';
 import { describeRentChange } from '@/components/renewals/rent-change';
 import { ResidentStandingCard } from '@/components/renewals/resident-standing-card';
+import { OpenTenancyButton } from '@/components/tenancies/open-tenancy-button';
 import { Banner } from '@/components/ui/banner';
 import { WriteButton } from '@/components/ui/button';
 import { CardList } from '@/components/ui/card';
@@ -21,7 +22,7 @@ import { useRouteId } from '@/hooks/use-route-id';
 import { useApproveRenewal, useRejectRenewal, useRenewalReview } from '@/queries/use-renewals';
 import { formatDate } from '@/utils/dates';
 import { showSuccess } from '@/utils/feedback';
-import { formatAmount, formatCount } from '@/utils/numbers';
+import { formatAmount } from '@/utils/numbers';
 
 const TITLE = 'Renewal';
 
@@ -33,7 +34,13 @@ export function StaffRenewalScreen() {
         <Screen
           title={TITLE}
           query={query}
-          footer={isUndecided(review.lease) && <DecisionButtons renewal={review.lease} />}
+          footer={
+            isUndecided(review.lease) ? (
+              <DecisionButtons renewal={review.lease} />
+            ) : (
+              <OpenTenancyButton leaseId={review.lease.previousLeaseId ?? review.lease.id} />
+            )
+          }
         >
           <ScrollContent query={query}>
             <ReviewContent review={review} />
@@ -101,7 +108,7 @@ function DecisionButtons({ renewal }: { renewal: Lease }) {
       <ConfirmSheet
         {...approveSheet.sheetProps}
         title="Approve this renewal?"
-        message={`This bills ${formatAmount(renewal.annualRent)} in ${formatCount(renewal.instalments, 'instalment')}. The resident can no longer withdraw.`}
+        message={`This bills ${formatRent(renewal)}. The resident can no longer withdraw.`}
         confirmLabel="Approve renewal"
         onConfirm={approveRenewal}
       />

@@ -52,7 +52,7 @@ export function AddFeeSheet({ leaseId, ...sheetProps }: SheetControls & { leaseI
       <TextField
         control={form.control}
         name="description"
-        label="What it's for"
+        label="What is it for?"
         placeholder="Replacement key"
         autoCapitalize="sentences"
         enterKeyHint="next"
@@ -64,6 +64,7 @@ export function AddFeeSheet({ leaseId, ...sheetProps }: SheetControls & { leaseI
         name="amount"
         label="Amount (AED)"
         inputMode="decimal"
+        autoComplete="off"
         enterKeyHint="done"
       />
       <DateField control={form.control} name="dueDate" label="Due" minimumDate={getToday()} />

@@ -1,29 +1,44 @@
 import type { Lease, Tenant } from '@/api/generated';
 import { DocumentList } from '@/components/documents/document-list';
+import { InlineQueryFallback } from '@/components/layout/inline-query-state';
 import { QueryState } from '@/components/layout/query-state';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
-import { LEASE_STATUS_PILLS } from '@/components/leases/lease-pills';
+import { formatRent, formatTerm } from '@/components/leases/lease-labels';
+import { LeaseSummaryCard } from '@/components/leases/lease-summary-card';
 import { TenancyActions } from '@/components/tenancies/tenancy-actions';
 import { TenancyCharges } from '@/components/tenancies/tenancy-charges';
 import { Banner } from '@/components/ui/banner';
-import { Divider } from '@/components/ui/card';
 import { DecisionHistory } from '@/components/ui/decision-history';
 import { DetailRow } from '@/components/ui/detail-row';
 import { PersonCard } from '@/components/ui/person-card';
-import { Pill } from '@/components/ui/pill';
 import { Section } from '@/components/ui/section';
+import { SkeletonLines } from '@/components/ui/skeleton';
 import { Column } from '@/components/ui/stack';
-import { UnitSummaryCard } from '@/components/units/unit-summary-card';
 import { useRouteId } from '@/hooks/use-route-id';
-import { useTenancy } from '@/queries/use-tenancies';
+import { useCachedTenancy, useTenancy } from '@/queries/use-tenancies';
 import { countDaysUntil, formatDate } from '@/utils/dates';
-import { formatAmount, formatPrice } from '@/utils/numbers';
+import { formatAmount } from '@/utils/numbers';
 
 const OPEN_STATUSES: Lease['status'][] = ['applied', 'approved', 'active', 'renewal_pending'];
 
 export function TenancyScreen() {
-  const query = useTenancy(useRouteId());
+  const id = useRouteId();
+  const query = useTenancy(id);
+  const searchResult = useCachedTenancy(id);
+
+  if (query.isPending && searchResult) {
+    return (
+      <Screen title="Tenancy" query={query}>
+        <ScrollContent>
+          <PersonCard person={searchResult.tenant} />
+          <LeaseSummaryCard lease={searchResult}>
+            <InlineQueryFallback query={query} subject="the rest" skeleton={<SkeletonLines />} />
+          </LeaseSummaryCard>
+        </ScrollContent>
+      </Screen>
+    );
+  }
   return (
     <Screen title="Tenancy" query={query}>
       <QueryState query={query} subject="this tenancy">
@@ -69,23 +84,14 @@ function LeaseNotice({ lease }: { lease: Lease }) {
 
 function TermsCard({ lease }: { lease: Lease }) {
   return (
-    <UnitSummaryCard unit={lease.unit} trailing={<Pill {...LEASE_STATUS_PILLS[lease.status]} />}>
-      <Divider />
+    <LeaseSummaryCard lease={lease}>
       <Column gap="sm">
-        <DetailRow
-          isCompact
-          label="Term"
-          value={`${formatDate(lease.startDate)} – ${formatDate(lease.endDate)}`}
-        />
-        <DetailRow
-          isCompact
-          label="Rent"
-          value={`${formatPrice(lease.annualRent)} in ${lease.instalments}`}
-        />
+        <DetailRow isCompact label="Term" value={formatTerm(lease)} />
+        <DetailRow isCompact label="Rent" value={formatRent(lease)} />
         <DetailRow isCompact label="Deposit" value={formatAmount(lease.depositAmount)} />
         <DetailRow isCompact label="Occupants" value={String(lease.occupants)} />
       </Column>
-    </UnitSummaryCard>
+    </LeaseSummaryCard>
   );
 }
 

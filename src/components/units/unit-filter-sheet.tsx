@@ -22,7 +22,7 @@ const FILTER_VIEWS = {
     clearedValues: NO_FILTERS,
   },
   rent: {
-    title: 'Yearly rent',
+    title: 'Annual rent',
     fields: [RentFields],
     clearedValues: { minRent: '', maxRent: '' },
   },

@@ -9,7 +9,7 @@ interface UnavailableScreenProps {
   state: StateViewProps;
 }
 
-/** Replaces a form that the lease's state does not allow, and says why. */
+/** Replaces a form that a record's state does not allow, and says why. */
 export function UnavailableScreen({ title, query, state }: UnavailableScreenProps) {
   return (
     <Screen title={title} query={query}>
