@@ -5975,6 +5975,7 @@ components:
       properties:
         count:
           type: integer
+          description: 'A lower bound: rows after the next page are not counted.'
         nextPage:
           type: integer
           nullable: true
@@ -5991,6 +5992,7 @@ components:
       properties:
         count:
           type: integer
+          description: 'A lower bound: rows after the next page are not counted.'
         nextPage:
           type: integer
           nullable: true
@@ -6103,6 +6105,7 @@ components:
       properties:
         count:
           type: integer
+          description: 'A lower bound: rows after the next page are not counted.'
         nextPage:
           type: integer
           nullable: true
@@ -6135,6 +6138,7 @@ components:
       properties:
         count:
           type: integer
+          description: 'A lower bound: rows after the next page are not counted.'
         nextPage:
           type: integer
           nullable: true
@@ -6151,6 +6155,7 @@ components:
       properties:
         count:
           type: integer
+          description: 'A lower bound: rows after the next page are not counted.'
         nextPage:
           type: integer
           nullable: true
@@ -6167,6 +6172,7 @@ components:
       properties:
         count:
           type: integer
+          description: 'A lower bound: rows after the next page are not counted.'
         nextPage:
           type: integer
           nullable: true

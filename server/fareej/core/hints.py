@@ -3,10 +3,11 @@
 import asyncio
 import logging
 from collections.abc import Iterable
+from functools import cache
+from threading import Thread
 from typing import Literal
 from uuid import UUID
 
-from asgiref.sync import async_to_sync
 from channels.layers import get_channel_layer
 from django.db import transaction
 from redis.exceptions import RedisError
@@ -55,10 +56,25 @@ def send_hint(
         *map(get_staff_group, staff_of),
         *map(get_audience_group, audience_of),
     ]
-    transaction.on_commit(lambda: async_to_sync(_publish_hint)(topic, groups))
+    transaction.on_commit(lambda: _publish_hint(topic, groups))
 
 
-async def _publish_hint(topic: Topic, groups: list[str]) -> None:
+def _publish_hint(topic: Topic, groups: list[str]) -> None:
+    asyncio.run_coroutine_threadsafe(_send_to_groups(topic, groups), _get_event_loop()).result()
+
+
+@cache
+def _get_event_loop() -> asyncio.AbstractEventLoop:
+    """Return this process's loop for publishing, which keeps its Redis connection open.
+
+    `async_to_sync` would start a loop and connect to Redis for every hint.
+    """
+    loop = asyncio.new_event_loop()
+    Thread(target=loop.run_forever, name="hints", daemon=True).start()
+    return loop
+
+
+async def _send_to_groups(topic: Topic, groups: list[str]) -> None:
     layer = get_channel_layer()
     assert layer is not None
     try:

@@ -23,6 +23,13 @@ class LookaheadPagination(PagePagination):
         rows: Any = list(queryset[: (page_number + 1) * self.page_size])
         return super().paginate_queryset(rows, request, view)
 
+    def get_paginated_response_schema(self, schema: dict[str, Any]) -> dict[str, Any]:
+        page_schema = super().get_paginated_response_schema(schema)
+        page_schema["properties"]["count"]["description"] = (
+            "A lower bound: rows after the next page are not counted."
+        )
+        return page_schema
+
 
 class LongListMixin(GenericAPIView[ModelT]):
     # Filters and sorts ids alone, then loads the rows of one page. Joins and annotations would
