@@ -34,15 +34,16 @@ test('filters and the map narrow the search @renting', async ({ openApp }) => {
   await expect(getButton(page, /a year/)).toHaveAccessibleName(/^B-1204/);
 });
 
-test('photos swipe and open full screen @renting', async ({ openApp }) => {
+test('the full-screen viewer opens on the photo that was swiped to @renting', async ({
+  openApp,
+}) => {
   const { prospect, unitId } = await createListings();
   const page = await openApp(prospect, { path: `/units/${unitId}` });
   await expectText(page, '1 / 2');
   await page.waitForLoadState('networkidle');
 
   await swipeLeft(page, { y: 180 });
-  await expectText(page, '2 / 2');
-  await page.touchscreen.tap(200, 180);
+  await pressButton(page, 'View photos, 2 of 2');
 
   await expectText(getSheet(page), '2 / 2');
 });

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { expectText, pressButton, selectOption } from '../support/actions';
+import { expectText, getSheet, pressButton, selectOption } from '../support/actions';
 import { captureDataStates, captureScreen } from '../support/capture';
 import { runLeaseScenario } from '../support/dashboard';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { createNeighbourhood } from '../support/server';
 
 async function scrollToEnd(page: Page) {
@@ -91,6 +91,7 @@ test('tenancy search and detail @main', async ({ openApp }) => {
   await pressButton(page, /^Rent · 4 of 4/);
   await captureScreen(page, 'tenancy-void-charge');
   await page.keyboard.press('Escape');
+  await expect(getSheet(page)).toBeHidden();
   await pressButton(page, 'Add a fee');
   await captureScreen(page, 'tenancy-add-fee');
   await pressButton(page, 'Add fee');

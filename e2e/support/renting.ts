@@ -68,5 +68,7 @@ export async function swipeLeft(page: Page, { y }: { y: number }) {
       touchPoints: [...touchPoints],
       timestamp,
     });
+    // The browser merges the moves of one frame, and a single move only activates the pan.
+    await page.evaluate(() => new Promise(requestAnimationFrame));
   }
 }

@@ -1,9 +1,10 @@
 import type { Home } from '@/api/generated';
 
 import { buildCharge, buildHome, buildLeaseCard } from './builders';
+import { buildCharge as buildChargeDetail, SESSION } from '../payments/builders';
 import { api } from '../support/api';
 import { buildLease, buildMoveRequest } from '../support/leases';
-import { renderApp, screen, setOffline } from '../support/render-app';
+import { pressControl, renderApp, screen, setOffline } from '../support/render-app';
 
 async function renderHome(fields: Partial<Home> = {}) {
   api.onGet('/home').reply(200, buildHome(fields));
@@ -46,6 +47,27 @@ test('rent is not asked for before the deposit', async () => {
   });
 
   expect(screen.getAllByRole('button', { name: /^Pay( AED.*)?$/ })).toHaveLength(1);
+});
+
+test('Pay opens the payment sheet for the only due charge', async () => {
+  api.onPost('/charges/charge-1/pay').reply(200, SESSION);
+  api.onGet('/charges/charge-1').reply(200, buildChargeDetail({ id: 'charge-1' }));
+  await renderHome({ dueCharges: [buildCharge()] });
+
+  await pressControl('Pay');
+
+  expect(await screen.findByText('Confirming your payment')).toBeOnTheScreen();
+});
+
+test('Dismiss removes a rejected application', async () => {
+  const lease = buildLease({ status: 'rejected', rejectReason: 'Too many occupants.' });
+  api.onPost('/applications/lease-1/dismiss').reply(204);
+  await renderHome({ leaseCards: [buildLeaseCard({ lease })] });
+  api.onGet('/home').reply(200, buildHome({ leaseCards: [] }));
+
+  await pressControl('Dismiss');
+
+  expect(await screen.findByText('No home with us yet')).toBeOnTheScreen();
 });
 
 test('offline, Pay is disabled', async () => {

@@ -38,8 +38,8 @@ export function ApproveApplicationSheet({ lease, ...sheetProps }: LeaseSheetProp
   return (
     <ConfirmSheet
       {...sheetProps}
-      title={`Approve the application for ${lease.unit.code}?`}
-      message={`The applicant will have 7 days to pay the ${formatAmount(lease.depositAmount)} deposit.`}
+      title="Approve this application?"
+      message={`The applicant will have 7 days to pay the ${formatAmount(lease.depositAmount)} deposit for ${lease.unit.code}.`}
       confirmLabel="Approve application"
       onConfirm={async () => {
         await approval.mutateAsync();

@@ -44,11 +44,7 @@ export function SchedulePreview({ unitId, terms }: SchedulePreviewProps) {
   }
   return (
     <Card style={[styles.card, isPlaceholderData && styles.outdated]}>
-      <DetailRow
-        label="Deposit, due on approval"
-        value={formatAmount(data.depositAmount)}
-        isCompact
-      />
+      <DetailRow label="Deposit, on approval" value={formatAmount(data.depositAmount)} isCompact />
       <ScheduleRows instalments={data.instalments} />
       <Divider />
       <DetailRow label="Lease ends" value={formatDate(data.endDate)} isCompact />

@@ -17,7 +17,7 @@ export function NextChargeCard({ charge, caption }: { charge: OwnCharge; caption
   return (
     <Card gradient="amountDue">
       <Column>
-        <Row justify="space-between">
+        <Row justify="space-between" isWrapping>
           <Text variant="small" color="textSecondary">
             {charge.title}
           </Text>

@@ -15,7 +15,7 @@ export function OfferActions({ detail: { lease, offer } }: { detail: LeaseDetail
 
   async function declineOffer() {
     await refusal.mutateAsync();
-    showSuccess('Offer declined. Next, plan your move-out.');
+    showSuccess('Offer declined. Next, plan your move-out');
   }
 
   return (

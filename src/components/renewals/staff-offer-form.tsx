@@ -56,7 +56,7 @@ export function StaffOfferForm({ title, query, review }: StaffOfferFormProps) {
       submission={submission}
       submitLabel={offer ? 'Send new offer' : 'Send offer'}
       isSubmitDisabled={typedRent === offer?.annualRent}
-      footnote="The resident gets a notification and an email"
+      footnote="We'll notify and email the resident"
     >
       <ResidentStandingCard standing={standing} />
       <UnitSummaryCard
