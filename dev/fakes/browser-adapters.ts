@@ -24,6 +24,7 @@ export function createBrowserAdapters(): DeviceAdapters {
       getSize: async (file) => (await readBlob(file)).size,
       toFormPart: async (file) => new File([await readBlob(file)], file.name),
       keepFile: async (file) => ({ ...file, uri: await readDataUrl(await readBlob(file)) }),
+      locateKeptFile: (file) => file,
       deleteKeptFiles: async () => undefined,
     },
     MapView: BrowserMapView,

@@ -1,4 +1,11 @@
-import { expectText, fillField, getButton, pressButton, selectOption } from '../support/actions';
+import {
+  expectText,
+  fillField,
+  getButton,
+  getSheet,
+  pressButton,
+  selectOption,
+} from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { createNeighbourhood, createSession } from '../support/server';
 
@@ -32,7 +39,7 @@ test('a resident sends feedback @services', async ({ openApp }) => {
   await fillField(page, 'Comment (optional)', 'Paying rent is quick.');
   await pressButton(page, 'Send feedback');
 
-  await expectText(page, 'Thank you for your feedback.');
+  await expectText(page, 'Thank you for your feedback');
   await expect(getButton(page, 'Give feedback')).toBeVisible();
 });
 
@@ -62,4 +69,14 @@ test('a prospect deletes their account and would start afresh @services', async 
 
   await expect(getButton(page, /^Sign in/)).toBeVisible();
   expect((await createSession(prospect)).user.hasProfile).toBe(false);
+});
+
+test('a tap outside a sheet closes it @services', async ({ openApp }) => {
+  const { resident } = await createNeighbourhood();
+  const page = await openApp(resident, { path: '/settings' });
+  await pressButton(page, 'Sign out');
+
+  await pressButton(getSheet(page), 'Close');
+
+  await expect(getSheet(page)).toBeHidden();
 });

@@ -1,12 +1,17 @@
+import type { Page } from '@playwright/test';
+
 import {
+  chooseFiles,
   expectText,
   fillField,
   getButton,
+  getImagePath,
   getNotification,
   getSheet,
   pickDate,
   pressButton,
   selectOption,
+  selectTab,
 } from '../support/actions';
 import {
   createEveningBooking,
@@ -16,6 +21,15 @@ import {
 } from '../support/amenities';
 import { expect, test } from '../support/fixtures';
 import { createNeighbourhood, runScenario } from '../support/server';
+
+/** Submits a closure from 5 to 9 pm, two days ahead, from the amenity's screen. */
+async function submitEveningClosure(page: Page) {
+  await pressButton(page, 'Add a closure');
+  await pickDate(page, 'From', `${formatDayAhead(2)}T17:00`);
+  await pickDate(page, 'Until', `${formatDayAhead(2)}T21:00`);
+  await fillField(page, 'Reason', 'New nets');
+  await pressButton(page, 'Add closure');
+}
 
 test('a resident books a slot, then cancels it @services', async ({ openApp }) => {
   const { resident } = await createNeighbourhoodWithCourt();
@@ -85,14 +99,55 @@ test('a closure cancels a booking and tells its holder @services', async ({ open
   const residentPage = await openApp(resident, { path: '/news', pushPermission: 'granted' });
   const staffPage = await openApp(staff, { path: `/staff/amenities/${amenityId}` });
 
-  await pressButton(staffPage, 'Add a closure');
-  await pickDate(staffPage, 'From', `${formatDayAhead(2)}T17:00`);
-  await pickDate(staffPage, 'Until', `${formatDayAhead(2)}T21:00`);
-  await fillField(staffPage, 'Reason', 'New nets');
-  await pressButton(staffPage, 'Add closure');
+  await submitEveningClosure(staffPage);
   await pressButton(staffPage, 'Close and cancel 1 booking');
 
   await getNotification(residentPage, 'Booking cancelled: Padel court').click();
   await expectText(residentPage, 'Closed at this time: New nets');
   await expect(getButton(staffPage, 'Remove closure, New nets')).toBeVisible();
+});
+
+test("staff change an amenity's hours and a resident sees them live @services", async ({
+  openApp,
+}) => {
+  const { amenityId, resident, staff } = await createNeighbourhoodWithCourt();
+  const residentPage = await openApp(resident, { path: '/bookings' });
+  const staffPage = await openApp(staff, { path: `/staff/amenities/${amenityId}` });
+
+  await pressButton(staffPage, 'Edit amenity');
+  await pickDate(staffPage, 'Closes', '14:00');
+  await pressButton(staffPage, 'Save changes');
+
+  await expectText(staffPage, '6 am – 2 pm');
+  await expect(getButton(residentPage, 'Padel court, 6 am – 2 pm')).toBeVisible();
+});
+
+test('staff add an amenity with a photo @services', async ({ openApp }) => {
+  const { staff } = await createNeighbourhood();
+  const page = await openApp(staff, { path: '/staff/amenities/new' });
+
+  await fillField(page, 'Name', 'Lap pool');
+  await pressButton(page, 'Add photo');
+  await chooseFiles(page, 'Choose a photo', getImagePath('amenity-pool'));
+  await expect(getButton(page, 'Change photo')).toBeEnabled();
+  await pressButton(page, 'Add amenity');
+  await selectTab(page, 'Amenities');
+  await pressButton(page, /^Lap pool/);
+
+  await expect(getButton(page, 'View photo')).toBeVisible();
+});
+
+test('removing a closure frees its slots @services', async ({ openApp }) => {
+  const { amenityId, resident, staff } = await createNeighbourhoodWithCourt();
+  const staffPage = await openApp(staff, { path: `/staff/amenities/${amenityId}` });
+  await submitEveningClosure(staffPage);
+  await expect(getButton(staffPage, 'Remove closure, New nets')).toBeVisible();
+  const residentPage = await openApp(resident, { path: `/amenities/${amenityId}` });
+  await selectDay(residentPage, 2);
+  await expect(residentPage.getByRole('radio', { name: '6:00 pm, Closed' })).toBeVisible();
+
+  await pressButton(staffPage, 'Remove closure, New nets');
+  await pressButton(staffPage, 'Remove closure');
+
+  await expect(residentPage.getByRole('radio', { name: '6:00 pm, Free' })).toBeVisible();
 });

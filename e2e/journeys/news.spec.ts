@@ -28,7 +28,7 @@ async function publishNotice(staffPage: Page, title: string) {
   await fillField(staffPage, 'Title', title);
   await fillField(staffPage, 'Details', 'From ten until noon.');
   await pressButton(staffPage, 'Publish');
-  await expectText(staffPage, 'Published.');
+  await expectText(staffPage, 'Published');
 }
 
 test('a published event appears live, with notifications denied @news', async ({ openApp }) => {

@@ -128,7 +128,7 @@ test('a resident with two homes reports one, then cancels @services', async ({ o
   await fillField(page, 'Describe the problem', 'The AC blows warm air.');
   await pressButton(page, 'Send request');
   await pressButton(page, 'Cancel request');
-  await pressButton(getSheet(page), 'Cancel request');
+  await pressButton(page, 'Yes, cancel it');
   await expectText(page, 'This request is cancelled.');
 
   await pressButton(page, 'Back');

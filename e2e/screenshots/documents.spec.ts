@@ -72,7 +72,7 @@ test('document review @main', async ({ openApp }) => {
   await fillField(page, 'Reason', 'The glare hides the expiry date. Please take it again.');
   await captureScreen(page, 'document-review-reject');
   await pressButton(page, 'Reject document');
-  await expectText(page, 'Emirates ID rejected.');
+  await expectText(page, 'Emirates ID rejected');
   await page.goto(path);
   await expectText(page, 'History');
   await captureScreen(page, 'document-review-decided');

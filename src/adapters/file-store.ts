@@ -9,6 +9,8 @@ export interface FileStore {
   toFormPart(file: LocalFile): Promise<Blob>;
   /** Copies `file` out of the cache, so that it survives a restart. */
   keepFile(file: LocalFile): Promise<LocalFile>;
+  /** Returns a kept file at its current path. An iOS app update moves the app's directories. */
+  locateKeptFile(file: LocalFile): LocalFile;
   deleteKeptFiles(): Promise<void>;
 }
 
@@ -33,6 +35,10 @@ export const fileStore: FileStore = {
     const copy = new File(directory, `${randomUUID()}${source.extension}`);
     await source.copy(copy);
     return { ...file, uri: copy.uri };
+  },
+
+  locateKeptFile(file) {
+    return { ...file, uri: new File(getKeptDirectory(), Paths.basename(file.uri)).uri };
   },
 
   async deleteKeptFiles() {

@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { type FieldValues, type Path, type UseFormReturn, useFormState } from 'react-hook-form';
 
 import { toApiError } from '@/api/api-error';
@@ -22,11 +23,14 @@ export function useFormSubmit<Values extends FieldValues>(
   onSubmit: (values: Values) => Promise<unknown>,
   { onConflict }: { onConflict?: () => void } = {},
 ): FormSubmission {
+  const navigation = useNavigation();
   const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({
     control: form.control,
   });
 
   function showServerError(error: unknown) {
+    // The user left the screen during the request.
+    if (!navigation.isFocused()) return showError(error);
     const { fieldErrors, message, isConflict } = toApiError(error);
     const fieldNames = Object.keys(fieldErrors).filter((name) => name in form.getValues());
     fieldNames.forEach((name, index) =>

@@ -12,6 +12,8 @@ import {
 } from '@/api/generated';
 import { useAdapters } from '@/providers/adapters-context';
 import { findCachedRow, usePagedQuery } from '@/queries/paging';
+import { useDetailMutation } from '@/queries/use-detail-mutation';
+import { getCachedHome } from '@/queries/use-home';
 import { showError } from '@/utils/feedback';
 
 const FEED_KEY = ['announcements', 'feed'];
@@ -32,7 +34,9 @@ export function useAnnouncement(id: string) {
   return useQuery({
     queryKey: buildDetailKey(id),
     queryFn: () => getAnnouncement(id),
-    placeholderData: () => findCachedRow<Announcement>(queryClient, FEED_KEY, id),
+    placeholderData: () =>
+      findCachedRow<Announcement>(queryClient, FEED_KEY, id) ??
+      getCachedHome(queryClient)?.announcements.find((post) => post.id === id),
   });
 }
 
@@ -41,11 +45,9 @@ export function useMarkRead() {
 }
 
 export function useSetRsvp(id: string) {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (hasRsvp: boolean) => (hasRsvp ? createRsvp(id) : withdrawRsvp(id)),
-    onSuccess: (event) => queryClient.setQueryData(buildDetailKey(id), event),
-  });
+  return useDetailMutation(buildDetailKey(id), (hasRsvp: boolean) =>
+    hasRsvp ? createRsvp(id) : withdrawRsvp(id),
+  );
 }
 
 export function useShareEvent({ id, title }: Pick<Announcement, 'id' | 'title'>) {

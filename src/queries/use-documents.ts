@@ -11,6 +11,7 @@ import {
   rejectDocument,
   submitDocument,
 } from '@/api/generated';
+import { useDetailMutation } from '@/queries/use-detail-mutation';
 import { useFileUploader } from '@/queries/use-media';
 
 const SLOTS_KEY = ['documents', 'slots'];
@@ -66,17 +67,9 @@ export function useDocumentReview(id: string) {
 }
 
 export function useAcceptDocument(id: string) {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: () => acceptDocument(id),
-    onSuccess: (review) => queryClient.setQueryData(buildReviewKey(id), review),
-  });
+  return useDetailMutation(buildReviewKey(id), () => acceptDocument(id));
 }
 
 export function useRejectDocument(id: string) {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (reason: string) => rejectDocument(id, { reason }),
-    onSuccess: (review) => queryClient.setQueryData(buildReviewKey(id), review),
-  });
+  return useDetailMutation(buildReviewKey(id), (reason: string) => rejectDocument(id, { reason }));
 }

@@ -14,6 +14,7 @@ import {
 import { useIdempotencyKey } from '@/hooks/use-idempotency-key';
 import { findCachedRow, usePagedQuery } from '@/queries/paging';
 import { useConversation } from '@/queries/use-conversation';
+import { useDetailMutation } from '@/queries/use-detail-mutation';
 
 const LIST_KEY = ['enquiries', 'list'];
 
@@ -45,21 +46,17 @@ export function useEnquiryConversation(id: string) {
 
 export function useCreateEnquiry() {
   const { headers } = useIdempotencyKey();
-  return useEnquiryMutation((enquiry: NewEnquiryRequest) => createEnquiry(enquiry, headers));
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (enquiry: NewEnquiryRequest) => createEnquiry(enquiry, headers),
+    onSuccess: (enquiry) => queryClient.setQueryData(buildDetailKey(enquiry.id), enquiry),
+  });
 }
 
 export function useCloseEnquiry(id: string) {
-  return useEnquiryMutation<void>(() => closeEnquiry(id));
+  return useDetailMutation(buildDetailKey(id), () => closeEnquiry(id));
 }
 
 export function useMarkEnquiryRead() {
   return useMutation({ mutationFn: (id: string) => markEnquiryRead(id) });
-}
-
-function useEnquiryMutation<Variables>(mutationFn: (variables: Variables) => Promise<Enquiry>) {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn,
-    onSuccess: (enquiry) => queryClient.setQueryData(buildDetailKey(enquiry.id), enquiry),
-  });
 }

@@ -1,9 +1,14 @@
-import { useQuery } from '@tanstack/react-query';
+import { type QueryClient, useQuery } from '@tanstack/react-query';
 
-import { getHome } from '@/api/generated';
+import { getHome, type Home } from '@/api/generated';
 
-export const HOME_KEY = ['dashboard', 'home'];
+const HOME_KEY = ['dashboard', 'home'];
 
 export function useHome() {
   return useQuery({ queryKey: HOME_KEY, queryFn: () => getHome() });
+}
+
+/** Home's rows are the `placeholderData` of the details that they open. */
+export function getCachedHome(queryClient: QueryClient): Home | undefined {
+  return queryClient.getQueryData(HOME_KEY);
 }

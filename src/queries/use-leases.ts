@@ -1,14 +1,8 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
-import {
-  getLease,
-  type Home,
-  type Lease,
-  listLeases,
-  type ListLeasesParams,
-} from '@/api/generated';
+import { getLease, type Lease, listLeases, type ListLeasesParams } from '@/api/generated';
 import { findCachedRow, usePagedQuery } from '@/queries/paging';
-import { HOME_KEY } from '@/queries/use-home';
+import { getCachedHome } from '@/queries/use-home';
 
 const LIST_KEY = ['leases', 'list'];
 
@@ -31,7 +25,7 @@ export function useLease(id: string) {
 /** Returns the lease as Home or a list last loaded it, to show until its detail arrives. */
 export function useCachedLease(id: string): Lease | undefined {
   const queryClient = useQueryClient();
-  const homeCards = queryClient.getQueryData<Home>(HOME_KEY)?.leaseCards;
+  const homeCards = getCachedHome(queryClient)?.leaseCards;
   return (
     homeCards?.find(({ lease }) => lease.id === id)?.lease ??
     findCachedRow<Lease>(queryClient, LIST_KEY, id)

@@ -20,6 +20,7 @@ import {
 } from '@/api/generated';
 import { useIdempotencyKey } from '@/hooks/use-idempotency-key';
 import { findCachedRow, usePagedQuery } from '@/queries/paging';
+import { useDetailMutation } from '@/queries/use-detail-mutation';
 
 const LIST_KEY = ['amenities', 'staff-list'];
 
@@ -73,11 +74,9 @@ export function useCreateAmenity() {
 }
 
 export function useUpdateAmenity(id: string) {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (details: AmenityDetailsRequest) => updateAmenity(id, details),
-    onSuccess: (amenity) => queryClient.setQueryData(buildDetailKey(id), amenity),
-  });
+  return useDetailMutation(buildDetailKey(id), (details: AmenityDetailsRequest) =>
+    updateAmenity(id, details),
+  );
 }
 
 /** A mutation, so that the count is read at the moment of confirmation and never cached. */

@@ -17,6 +17,7 @@ import {
 } from '@/api/generated';
 import { useIdempotencyKey } from '@/hooks/use-idempotency-key';
 import { findCachedRow, usePagedQuery } from '@/queries/paging';
+import { useDetailMutation } from '@/queries/use-detail-mutation';
 
 const LIST_KEY = ['announcements', 'staff-list'];
 
@@ -63,27 +64,21 @@ export function usePublishAnnouncement() {
 }
 
 export function useUpdateAnnouncement(id: string) {
-  return usePostMutation((content: AnnouncementContentRequest) => updateAnnouncement(id, content));
+  return useDetailMutation(buildDetailKey(id), (content: AnnouncementContentRequest) =>
+    updateAnnouncement(id, content),
+  );
 }
 
 export function usePinAnnouncement(id: string) {
-  return usePostMutation((isPinned: boolean) => pinAnnouncement(id, { isPinned }));
+  return useDetailMutation(buildDetailKey(id), (isPinned: boolean) =>
+    pinAnnouncement(id, { isPinned }),
+  );
 }
 
 export function useCancelEvent(id: string) {
-  return usePostMutation<void>(() => cancelEvent(id));
+  return useDetailMutation(buildDetailKey(id), () => cancelEvent(id));
 }
 
 export function useDeleteAnnouncement(id: string) {
   return useMutation({ mutationFn: () => deleteAnnouncement(id) });
-}
-
-function usePostMutation<Variables>(
-  mutationFn: (variables: Variables) => Promise<StaffAnnouncement>,
-) {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn,
-    onSuccess: (post) => queryClient.setQueryData(buildDetailKey(post.id), post),
-  });
 }

@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import {
   addStaffEnquiryMessage,
@@ -11,6 +11,7 @@ import {
 } from '@/api/generated';
 import { findCachedRow, usePagedQuery } from '@/queries/paging';
 import { useConversation } from '@/queries/use-conversation';
+import { useDetailMutation } from '@/queries/use-detail-mutation';
 
 const LIST_KEY = ['enquiries', 'staff-list'];
 
@@ -44,9 +45,5 @@ export function useStaffEnquiryConversation(id: string) {
 }
 
 export function useCloseStaffEnquiry(id: string) {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: () => closeStaffEnquiry(id),
-    onSuccess: (enquiry) => queryClient.setQueryData(buildDetailKey(id), enquiry),
-  });
+  return useDetailMutation(buildDetailKey(id), () => closeStaffEnquiry(id));
 }

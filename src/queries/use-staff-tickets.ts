@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import {
   addStaffTicketComment,
@@ -10,12 +10,12 @@ import {
   type ListStaffTicketsParams,
   listTicketAssignees,
   resolveTicket,
-  type StaffTicket,
   type StaffTicketSummary,
   startTicket,
 } from '@/api/generated';
 import { findCachedRow, usePagedQuery } from '@/queries/paging';
 import { useConversation } from '@/queries/use-conversation';
+import { useDetailMutation } from '@/queries/use-detail-mutation';
 
 const LIST_KEY = ['tickets', 'staff-list'];
 
@@ -59,27 +59,21 @@ export function useTicketAssignees(id: string) {
 }
 
 export function useAssignTicket(id: string) {
-  return useStaffTicketMutation((assigneeId: string) => assignTicket(id, { assigneeId }));
+  return useDetailMutation(buildDetailKey(id), (assigneeId: string) =>
+    assignTicket(id, { assigneeId }),
+  );
 }
 
 export function useStartTicket(id: string) {
-  return useStaffTicketMutation<void>(() => startTicket(id));
+  return useDetailMutation(buildDetailKey(id), () => startTicket(id));
 }
 
 export function useResolveTicket(id: string) {
-  return useStaffTicketMutation<void>(() => resolveTicket(id));
+  return useDetailMutation(buildDetailKey(id), () => resolveTicket(id));
 }
 
 export function useCancelStaffTicket(id: string) {
-  return useStaffTicketMutation((reason: string) => cancelStaffTicket(id, { reason }));
-}
-
-function useStaffTicketMutation<Variables>(
-  mutationFn: (variables: Variables) => Promise<StaffTicket>,
-) {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn,
-    onSuccess: (ticket) => queryClient.setQueryData(buildDetailKey(ticket.id), ticket),
-  });
+  return useDetailMutation(buildDetailKey(id), (reason: string) =>
+    cancelStaffTicket(id, { reason }),
+  );
 }

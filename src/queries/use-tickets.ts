@@ -11,11 +11,12 @@ import {
   type NewTicketRequest,
   rateTicket,
   reopenTicket,
-  type Ticket,
   type TicketSummary,
 } from '@/api/generated';
 import { findCachedRow, usePagedQuery } from '@/queries/paging';
 import { useConversation } from '@/queries/use-conversation';
+import { useDetailMutation } from '@/queries/use-detail-mutation';
+import { getCachedHome } from '@/queries/use-home';
 
 const LIST_KEY = ['tickets', 'list'];
 
@@ -36,7 +37,9 @@ export function useTicket(id: string) {
     queryKey: buildDetailKey(id),
     queryFn: () => getTicket(id),
     placeholderData: () => {
-      const summary = findCachedRow<TicketSummary>(queryClient, LIST_KEY, id);
+      const summary =
+        findCachedRow<TicketSummary>(queryClient, LIST_KEY, id) ??
+        getCachedHome(queryClient)?.openTickets.find((ticket) => ticket.id === id);
       return summary && { ...summary, events: [] };
     },
   });
@@ -52,27 +55,22 @@ export function useTicketConversation(id: string) {
 }
 
 export function useCreateTicket(idempotencyKey: string) {
-  return useTicketMutation((ticket: NewTicketRequest) =>
-    createTicket(ticket, { 'Idempotency-Key': idempotencyKey }),
-  );
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (ticket: NewTicketRequest) =>
+      createTicket(ticket, { 'Idempotency-Key': idempotencyKey }),
+    onSuccess: (ticket) => queryClient.setQueryData(buildDetailKey(ticket.id), ticket),
+  });
 }
 
 export function useCancelTicket(id: string) {
-  return useTicketMutation<void>(() => cancelTicket(id));
+  return useDetailMutation(buildDetailKey(id), () => cancelTicket(id));
 }
 
 export function useRateTicket(id: string) {
-  return useTicketMutation((rating: number) => rateTicket(id, { rating }));
+  return useDetailMutation(buildDetailKey(id), (rating: number) => rateTicket(id, { rating }));
 }
 
 export function useReopenTicket(id: string) {
-  return useTicketMutation((body: string) => reopenTicket(id, { body }));
-}
-
-function useTicketMutation<Variables>(mutationFn: (variables: Variables) => Promise<Ticket>) {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn,
-    onSuccess: (ticket) => queryClient.setQueryData(buildDetailKey(ticket.id), ticket),
-  });
+  return useDetailMutation(buildDetailKey(id), (body: string) => reopenTicket(id, { body }));
 }

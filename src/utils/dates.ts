@@ -6,6 +6,8 @@ export const DATE_FORMAT = 'YYYY-MM-DD';
 
 // Dubai has no daylight saving time.
 const UTC_OFFSET = '+04:00';
+// The no-break space keeps "am" or "pm" on the line of its time.
+const TIME_FORMAT = 'h:mm\u00A0a';
 
 type DateInput = string | Date | Moment;
 
@@ -54,7 +56,7 @@ export function formatDay(value: DateInput): string {
 
 /** "7:30 pm" */
 export function formatTime(value: DateInput): string {
-  return toDubaiTime(value).format('h:mm a');
+  return toDubaiTime(value).format(TIME_FORMAT);
 }
 
 /** "10 Jan 2027, 6:41 pm" */
@@ -66,14 +68,16 @@ export function formatDateTime(value: DateInput): string {
 export function formatTimeRange(start: DateInput, end: DateInput): string {
   const startTime = toDubaiTime(start);
   const isSameHalfDay = startTime.format('L a') === toDubaiTime(end).format('L a');
-  return `${startTime.format(isSameHalfDay ? 'h:mm' : 'h:mm a')} – ${formatTime(end)}`;
+  return `${startTime.format(isSameHalfDay ? 'h:mm' : TIME_FORMAT)} – ${formatTime(end)}`;
 }
 
 /** "Just now", "2 hours ago", or the date once a week has passed. */
 export function formatAge(value: DateInput): string {
   const time = toDubaiTime(value);
   if (getNow().diff(time, 'minutes') < 1) return 'Just now';
-  return getNow().diff(time, 'days') < 7 ? time.fromNow() : formatShortDate(time);
+  return getNow().diff(time, 'days') < 7
+    ? time.fromNow().replace(/^an? /, '1 ')
+    : formatShortDate(time);
 }
 
 /** "Today", "Tomorrow", "In 5 days", "Yesterday" or "5 days ago" */

@@ -18,11 +18,11 @@ export function getInitials(fullName: string): string {
 
 /**
  * Joins the non-empty `parts` with " · ". A part with Arabic letters is wrapped in direction
- * isolates, so that it cannot reorder its neighbours.
+ * isolates, after a left-to-right mark, so that it cannot reorder its neighbours or the line.
  */
 export function joinParts(...parts: (string | false | null | undefined)[]): string {
   return parts
     .filter((part): part is string => Boolean(part))
-    .map((part) => (ARABIC_LETTER.test(part) ? `\u2068${part}\u2069` : part))
+    .map((part) => (ARABIC_LETTER.test(part) ? `\u200E\u2068${part}\u2069` : part))
     .join(' · ');
 }

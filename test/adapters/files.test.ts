@@ -73,6 +73,13 @@ test('a kept file outlives its cached original', async () => {
   expect(await new File(keptFile.uri).text()).toBe('pixels');
 });
 
+test("a kept file is found after the app's directory has moved", async () => {
+  const keptFile = await fileStore.keepFile(createCachedFile('photo.jpg', 'pixels'));
+  const formerUri = `file:///former-container/kept/${Paths.basename(keptFile.uri)}`;
+
+  expect(fileStore.locateKeptFile({ ...keptFile, uri: formerUri })).toEqual(keptFile);
+});
+
 test('kept files can be deleted', async () => {
   const keptFile = await fileStore.keepFile(createCachedFile('photo.jpg', 'pixels'));
 

@@ -25,6 +25,6 @@ test('a period past midnight in Dubai names both days', () => {
   jest.useFakeTimers({ now: new Date('2027-01-11T08:00:00Z') });
 
   expect(formatPeriod({ start: '2027-01-12T19:00:00Z', end: '2027-01-12T21:00:00Z' })).toBe(
-    'Tue 12 Jan, 11:00 pm – Wed 13 Jan, 1:00 am',
+    'Tue 12 Jan, 11:00\u00A0pm – Wed 13 Jan, 1:00\u00A0am',
   );
 });

@@ -1,6 +1,8 @@
 import { buildEvent, buildNotice } from './builders';
+import { buildHome } from '../home/builders';
 import { api, buildPage } from '../support/api';
 import { advanceTime, pressControl, renderApp, screen, setOffline } from '../support/render-app';
+import { PROSPECT } from '../support/users';
 
 test('an event shows its start in Dubai time', async () => {
   api.onGet('/announcements').reply(200, buildPage([buildEvent()]));
@@ -44,6 +46,26 @@ test('a post opened from the feed shows before its response arrives', async () =
   api.onGet('/announcements').reply(200, buildPage([buildEvent()]));
   api.onGet('/announcements/event').reply(() => new Promise(() => undefined));
   await renderApp('/news');
+
+  await pressControl(/^Film night/);
+
+  expect(screen.getByText('Bring a blanket.')).toBeOnTheScreen();
+});
+
+test('a user with no lease is offered a home', async () => {
+  api.onGet('/home').reply(200, buildHome({ leaseCards: [] }));
+  api.onGet('/announcements').reply(200, buildPage([]));
+
+  await renderApp('/news', { user: PROSPECT });
+
+  expect(await screen.findByText(/once your application is approved/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Find a home' })).toBeOnTheScreen();
+});
+
+test('a post opened from Home shows before its response arrives', async () => {
+  api.onGet('/home').reply(200, buildHome({ announcements: [buildEvent()] }));
+  api.onGet('/announcements/event').reply(() => new Promise(() => undefined));
+  await renderApp('/');
 
   await pressControl(/^Film night/);
 

@@ -3,7 +3,9 @@ import { buildReceiptHtml } from '@/components/payments/receipt-html';
 import { buildPaidCharge } from './builders';
 
 test('the receipt gives the time of payment in Dubai', () => {
-  expect(buildReceiptHtml(buildPaidCharge(), 'Layla Haddad')).toContain('10 Jan 2027, 6:41 pm');
+  expect(buildReceiptHtml(buildPaidCharge(), 'Layla Haddad')).toContain(
+    '10 Jan 2027, 6:41\u00A0pm',
+  );
 });
 
 test('an Arabic name keeps its own direction', () => {

@@ -29,6 +29,7 @@ export function createFakeAdapters() {
       getSize: jest.fn().mockResolvedValue(1_000),
       toFormPart: jest.fn().mockResolvedValue(new Blob([])),
       keepFile: jest.fn(async (file) => file),
+      locateKeptFile: (file) => file,
       deleteKeptFiles: jest.fn().mockResolvedValue(undefined),
     },
     MapView: () => null,

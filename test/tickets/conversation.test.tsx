@@ -1,6 +1,13 @@
 import { buildMessage, buildTicket } from './builders';
 import { api, buildPage } from '../support/api';
-import { fillField, pressControl, renderApp, screen, setOffline } from '../support/render-app';
+import {
+  advanceTime,
+  fillField,
+  pressControl,
+  renderApp,
+  screen,
+  setOffline,
+} from '../support/render-app';
 
 const COMMENTS_URL = '/tickets/ticket/comments';
 
@@ -65,4 +72,18 @@ test('offline, a message cannot be sent', async () => {
   await setOffline();
 
   expect(screen.getByRole('button', { name: 'Send message' })).toBeDisabled();
+});
+
+test('retrying a ticket that failed to load also retries its messages', async () => {
+  api.reset();
+  api.onGet(/^\/tickets\/ticket/).reply(500);
+  await renderApp('/requests/ticket');
+  await advanceTime(2_000);
+  api.resetHandlers();
+  api.onGet('/tickets/ticket').reply(200, buildTicket());
+  api.onGet(COMMENTS_URL).reply(200, buildPage([buildMessage({ body: 'On my way.' })]));
+
+  await pressControl('Try again');
+
+  expect(await screen.findByText('On my way.')).toBeOnTheScreen();
 });

@@ -12,7 +12,7 @@ import { FieldRow } from '@/components/form/field';
 import { FormScreen } from '@/components/form/form-screen';
 import { TextField } from '@/components/form/text-field';
 import { CoverInput } from '@/components/media/cover-input';
-import type { Option } from '@/components/ui/option';
+import { buildNamedOptions, type Option } from '@/components/ui/option';
 import { useFormSubmit } from '@/hooks/use-form-submit';
 import { useUpload } from '@/queries/use-media';
 
@@ -54,7 +54,7 @@ export function AmenityForm({
           control={control}
           name="communityId"
           label="Community"
-          options={communities.map(({ id, name }) => ({ value: id, label: name }))}
+          options={buildNamedOptions(communities)}
         />
       )}
       <TextField control={control} name="name" label="Name" enterKeyHint="done" />

@@ -5,17 +5,15 @@ import Sun from 'lucide-react-native/icons/sun';
 import { StyleSheet } from 'react-native';
 
 import type { Amenity } from '@/api/generated';
-import { AmenityPhoto } from '@/components/amenities/amenity-photo';
+import { AMENITY_ICON } from '@/components/amenities/amenity-photo';
 import { formatDuration, formatOpeningHours } from '@/components/amenities/schedule-format';
 import { PhotoScreen } from '@/components/layout/photo-screen';
 import type { ScreenProps } from '@/components/layout/screen';
-import { PhotoViewer } from '@/components/media/photo-viewer';
+import { CoverPhoto } from '@/components/media/cover-photo';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/constants/theme';
-import { useDisclosure } from '@/hooks/use-disclosure';
 
 const HERO_RATIO = 0.29;
 
@@ -30,22 +28,12 @@ interface AmenityLayoutProps extends Pick<ScreenProps, 'action' | 'footer' | 'qu
 
 /** An amenity's photo under a panel that starts with its name and hours. */
 export function AmenityLayout({ amenity, children, ...screenProps }: AmenityLayoutProps) {
-  const viewer = useDisclosure();
-  const photo = <AmenityPhoto amenity={amenity} isFullSize style={styles.fill} />;
   return (
     <PhotoScreen
       {...screenProps}
       title={amenity.name}
       heroRatio={HERO_RATIO}
-      hero={
-        amenity.photoKey ? (
-          <Touchable label="View photo" style={styles.fill} onPress={viewer.open}>
-            {photo}
-          </Touchable>
-        ) : (
-          photo
-        )
-      }
+      hero={<CoverPhoto fileKey={amenity.photoKey} fallbackIcon={AMENITY_ICON} />}
     >
       <Column gap="xs">
         <Text variant="title" role="heading">
@@ -58,9 +46,6 @@ export function AmenityLayout({ amenity, children, ...screenProps }: AmenityLayo
         </Row>
       </Column>
       {children}
-      {viewer.isOpen && amenity.photoKey && (
-        <PhotoViewer fileKeys={[amenity.photoKey]} onClose={viewer.close} />
-      )}
     </PhotoScreen>
   );
 }
@@ -77,7 +62,6 @@ function Fact({ icon, text }: { icon: LucideIcon; text: string }) {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   facts: { columnGap: spacing.md, rowGap: spacing.xs },
   fact: { flexShrink: 1 },
 });

@@ -8,10 +8,9 @@ export const AMENITY_ICON = Volleyball;
 
 interface AmenityPhotoProps {
   amenity: Amenity;
-  isFullSize?: boolean;
   style: StyleProp<ViewStyle>;
 }
 
-export function AmenityPhoto({ amenity, ...photoProps }: AmenityPhotoProps) {
-  return <Photo fileKey={amenity.photoKey} fallbackIcon={AMENITY_ICON} {...photoProps} />;
+export function AmenityPhoto({ amenity, style }: AmenityPhotoProps) {
+  return <Photo fileKey={amenity.photoKey} fallbackIcon={AMENITY_ICON} style={style} />;
 }

@@ -30,7 +30,7 @@ export function ClosureSection({ amenityId }: { amenityId: string }) {
 
   async function removeClosure(closure: Closure) {
     await deletion.mutateAsync(closure.id);
-    showSuccess('Closure removed.');
+    showSuccess('Closure removed');
   }
 
   return (

@@ -15,6 +15,7 @@ import { CardList } from '@/components/ui/card';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { ListRow } from '@/components/ui/list-row';
 import { radius, sizes } from '@/constants/theme';
+import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useFormSubmit } from '@/hooks/use-form-submit';
 import { useRouteId } from '@/hooks/use-route-id';
@@ -25,7 +26,6 @@ import {
 } from '@/queries/use-staff-amenities';
 import { addDays, getToday, isPast, toDubaiTime } from '@/utils/dates';
 import { showError, showSuccess } from '@/utils/feedback';
-import { goBack } from '@/utils/navigation';
 import { formatCount } from '@/utils/numbers';
 import { joinParts } from '@/utils/text';
 import { buildTextSchema } from '@/utils/validation';
@@ -65,10 +65,11 @@ function ClosureForm({ amenity }: { amenity: Amenity }) {
   const impactCheck = useClosureImpactCheck(amenity.id);
   const creation = useCreateClosure(amenity.id);
   const confirmation = useDisclosure();
+  const closeScreen = useCloseScreen();
   const submission = useFormSubmit(form, async (closure) => {
     await creation.mutateAsync(closure);
-    showSuccess('Closure added.');
-    goBack();
+    showSuccess('Closure added');
+    closeScreen();
   });
 
   /** Submits at once, unless the closure would cancel bookings. An invalid form shows its errors. */
@@ -129,7 +130,7 @@ function ClosureForm({ amenity }: { amenity: Amenity }) {
         name="reason"
         label="Reason"
         hint="Residents see this."
-        placeholder="Deep clean"
+        placeholder="e.g. Deep clean"
         enterKeyHint="done"
         characterLimit={MAX_REASON_LENGTH}
       />

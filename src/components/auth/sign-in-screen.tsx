@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SignInMosaic } from '@/components/auth/sign-in-mosaic';
 import { ConnectionBanner } from '@/components/layout/connection-banner';
 import { FocusedStatusBar } from '@/components/layout/focused-status-bar';
-import { useBottomInset } from '@/components/layout/tab-screen-context';
+import { useBottomInset } from '@/components/layout/insets';
 import { Banner } from '@/components/ui/banner';
 import { WriteButton } from '@/components/ui/button';
 import { Column } from '@/components/ui/stack';

@@ -45,16 +45,14 @@ export function WelcomeScreen() {
         hint="As it appears in your passport."
         autoComplete="name"
         autoCapitalize="words"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('mobile')}
+        onNext={() => form.setFocus('mobile')}
       />
       <TextField
         control={form.control}
         name="mobile"
         label="Mobile number"
         hint="Outside the UAE? Start with your country code."
-        placeholder="050 123 4567"
+        placeholder="e.g. 050 123 4567"
         autoComplete="tel"
         inputMode="tel"
         enterKeyHint="done"

@@ -3,11 +3,11 @@ import { WriteButton } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useCreateBooking } from '@/queries/use-bookings';
 import { formatDay, formatTime, formatTimeRange } from '@/utils/dates';
 import { showError, showSuccess } from '@/utils/feedback';
-import { goBack } from '@/utils/navigation';
 
 interface BookingFooterProps {
   amenity: Amenity;
@@ -21,12 +21,13 @@ interface BookingFooterProps {
 export function BookingFooter({ amenity, date, slot, isLate, isDisabled }: BookingFooterProps) {
   const creation = useCreateBooking(amenity.id);
   const lateWarning = useDisclosure();
+  const closeScreen = useCloseScreen();
 
   async function bookSlot() {
     if (!slot) return;
     const { start } = await creation.mutateAsync(slot.start);
-    showSuccess(`Booked for ${formatDay(start)} at ${formatTime(start)}.`);
-    goBack();
+    showSuccess(`Booked for ${formatDay(start)} at ${formatTime(start)}`);
+    closeScreen();
   }
 
   return (

@@ -8,8 +8,6 @@ import type { Tone } from '@/constants/theme';
 import { countDaysUntil, formatTimeRange, toDubaiTime } from '@/utils/dates';
 import { joinParts } from '@/utils/text';
 
-const NO_BREAK_SPACE = '\u00A0';
-
 export const BOOKING_STATUS_PILLS: Record<BookingStatus, PillContent> = {
   confirmed: { label: 'Confirmed', tone: 'success' },
   cancelled: { label: 'Cancelled', tone: 'danger' },
@@ -25,8 +23,7 @@ interface BookingRowProps {
 export function BookingRow({ booking, tone, showsCommunity, trailing }: BookingRowProps) {
   const { start, end } = booking;
   const day = countDaysUntil(start) === 0 ? 'Today' : toDubaiTime(start).format('ddd');
-  // A narrow screen must not wrap between a time and its "am" or "pm".
-  const times = formatTimeRange(start, end).replace(/ (?=[ap]m)/g, NO_BREAK_SPACE);
+  const times = formatTimeRange(start, end);
   return (
     <ListRow
       leading={<DateTile date={start} tone={tone} />}

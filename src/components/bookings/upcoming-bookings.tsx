@@ -37,7 +37,7 @@ export function UpcomingBookings({ bookings, amenities }: UpcomingBookingsProps)
 
   async function cancelBooking(booking: Booking) {
     await cancellation.mutateAsync(booking.id);
-    showSuccess('Booking cancelled.');
+    showSuccess('Booking cancelled');
   }
 
   return (

@@ -5,8 +5,8 @@ import type Animated from 'react-native-reanimated';
 
 import { Composer } from '@/components/conversation/composer';
 import { MessageList } from '@/components/conversation/message-list';
+import { useBottomInset } from '@/components/layout/insets';
 import { Screen, type ScreenProps } from '@/components/layout/screen';
-import { useBottomInset } from '@/components/layout/tab-screen-context';
 import { SCREEN_PADDING, spacing } from '@/constants/theme';
 import type { Conversation } from '@/queries/use-conversation';
 

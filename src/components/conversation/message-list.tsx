@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Message } from '@/api/generated';
 import { MessageBubble } from '@/components/conversation/message-bubble';
+import { InlineQueryState } from '@/components/layout/inline-query-state';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { SkeletonBlock } from '@/components/ui/skeleton';
@@ -19,10 +20,21 @@ interface MessageListProps {
 
 /** The loaded messages, oldest first, under a heading for each day. */
 export function MessageList({ query, emptyMessage }: MessageListProps) {
-  if (!query.data) return <MessageListFallback query={query} />;
-  const messages = [...query.data.rows].reverse();
-  if (messages.length === 0) return emptyMessage ? <Note text={emptyMessage} /> : null;
+  return (
+    <InlineQueryState query={query} subject="the messages" skeleton={<MessageSkeleton />}>
+      {({ rows }) =>
+        rows.length > 0 ? (
+          <Messages query={query} messages={[...rows].reverse()} />
+        ) : (
+          emptyMessage && <Note text={emptyMessage} />
+        )
+      }
+    </InlineQueryState>
+  );
+}
 
+function Messages({ query, messages }: { query: PagedQuery<Message>; messages: Message[] }) {
+  const retry = query.isFetchNextPageError ? query.fetchNextPage : query.refetch;
   return (
     <Column gap="md" aria-live="polite">
       {query.hasNextPage && (
@@ -33,7 +45,13 @@ export function MessageList({ query, emptyMessage }: MessageListProps) {
           onPress={query.fetchNextPage}
         />
       )}
-      {query.isError && <FailureBanner query={query} message="Some messages didn't load." />}
+      {query.isError && (
+        <Banner
+          tone="warning"
+          message="Some messages didn't load."
+          action={{ label: 'Retry', onPress: retry }}
+        />
+      )}
       {messages.map((message, index) => (
         <Fragment key={message.id}>
           {!isSameDay(message, messages[index - 1]) && (
@@ -46,24 +64,15 @@ export function MessageList({ query, emptyMessage }: MessageListProps) {
   );
 }
 
-function MessageListFallback({ query }: { query: PagedQuery<Message> }) {
-  if (query.isPaused) return <Note text="Messages will load when you're back online." />;
-  if (query.isError && !query.isFetching) {
-    return <FailureBanner query={query} message="We couldn't load the messages." />;
-  }
+function MessageSkeleton() {
   return (
-    <Column accessible role="progressbar" aria-label="Loading" gap="md">
+    <Column gap="md">
       <SkeletonBlock width="70%" height={sizes.control} borderRadius={radius.card} />
       <Column align="flex-end">
         <SkeletonBlock width="50%" height={sizes.control} borderRadius={radius.card} />
       </Column>
     </Column>
   );
-}
-
-function FailureBanner({ query, message }: { query: PagedQuery<Message>; message: string }) {
-  const retry = query.isFetchNextPageError ? query.fetchNextPage : query.refetch;
-  return <Banner tone="warning" message={message} action={{ label: 'Retry', onPress: retry }} />;
 }
 
 function Note({ text }: { text: string }) {

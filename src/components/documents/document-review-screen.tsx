@@ -19,13 +19,13 @@ import { SkeletonPhotoCards, SkeletonRows } from '@/components/ui/skeleton';
 import { Row } from '@/components/ui/stack';
 import { Touchable } from '@/components/ui/touchable';
 import { tones } from '@/constants/theme';
+import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useRouteId } from '@/hooks/use-route-id';
 import { useAcceptDocument, useDocumentReview, useRejectDocument } from '@/queries/use-documents';
 import { formatDate, formatDateTime } from '@/utils/dates';
 import { showError, showSuccess } from '@/utils/feedback';
 import { PDF_MIME_TYPE } from '@/utils/file-limits';
-import { goBack } from '@/utils/navigation';
 import { getFirstName } from '@/utils/text';
 
 const NOT_FOUND = {
@@ -62,24 +62,25 @@ function Review({ review: { document, owner, ownerNationality, decision }, query
   const { label } = DOCUMENT_TYPES[document.type];
   const isPending = document.status === 'pending';
   const rejectSheet = useDisclosure();
+  const closeScreen = useCloseScreen();
   const acceptance = useAcceptDocument(document.id);
   const rejection = useRejectDocument(document.id);
 
   function finishReview(message: string) {
     showSuccess(message);
-    goBack();
+    closeScreen();
   }
 
   function acceptDocument() {
     acceptance.mutate(undefined, {
-      onSuccess: () => finishReview(`${label} accepted.`),
+      onSuccess: () => finishReview(`${label} accepted`),
       onError: showError,
     });
   }
 
   async function rejectDocument(reason: string) {
     await rejection.mutateAsync(reason);
-    finishReview(`${label} rejected.`);
+    finishReview(`${label} rejected`);
   }
 
   const footer = isPending && (

@@ -44,7 +44,7 @@ export function DocumentSlot({ slot }: { slot: Slot }) {
   // The promise reports the result even when the user has left the screen during the upload.
   function submitDraft(draft: DocumentDraft) {
     submission.mutateAsync(draft).then(
-      () => showSuccess(`Your ${noun} was sent for review.`),
+      () => showSuccess(`Your ${noun} was sent for review`),
       () => showRefusal(`Your ${noun} wasn't sent.`),
     );
   }

@@ -26,7 +26,7 @@ export const DOCUMENT_TYPES: Record<DocumentType, DocumentTypeContent> = {
 
 export const IDENTITY_TYPES: readonly DocumentType[] = ['passport', 'visa', 'emirates_id'];
 
-export const DOCUMENT_STATUS_PILLS: Record<DocumentStatus, PillContent> = {
+const DOCUMENT_STATUS_PILLS: Record<DocumentStatus, PillContent> = {
   pending: { label: 'In review', tone: 'info' },
   accepted: { label: 'Accepted', tone: 'success' },
   rejected: { label: 'Rejected', tone: 'danger' },

@@ -11,6 +11,7 @@ import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { TextLink } from '@/components/ui/text-link';
 import { colors, spacing } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { DOCUMENT_LIMITS_LABEL } from '@/utils/file-limits';
 import { joinParts } from '@/utils/text';
 
@@ -23,7 +24,8 @@ interface SlotStatusRowProps {
 export function SlotStatusRow({ slot, isOpening, onPress }: SlotStatusRowProps) {
   const { label, icon } = DOCUMENT_TYPES[slot.type];
   const document = slot.rejectedDocument ?? slot.governingDocument;
-  const rowProps = { title: label, icon, hasChevron: false, onPress };
+  const isNarrow = useIsNarrow();
+  const rowProps = { title: label, icon: isNarrow ? undefined : icon, hasChevron: false, onPress };
 
   if (!document) {
     return (

@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { object, string } from 'yup';
 
@@ -48,10 +48,11 @@ export function EnquiryForm({ targetField, targetOptions }: EnquiryFormProps) {
     },
   });
   const creation = useCreateEnquiry();
+  const navigation = useNavigation();
   const submission = useFormSubmit(form, async ({ targetId, ...fields }) => {
     const enquiry = await creation.mutateAsync({ ...fields, [targetField]: targetId });
     showSuccess('Enquiry sent');
-    router.replace(`/enquiries/${enquiry.id}`);
+    if (navigation.isFocused()) router.replace(`/enquiries/${enquiry.id}`);
   });
 
   return (
@@ -59,7 +60,7 @@ export function EnquiryForm({ targetField, targetOptions }: EnquiryFormProps) {
       title="New enquiry"
       submission={submission}
       submitLabel="Send enquiry"
-      footnote="The community team replies here in the app"
+      footnote="We'll reply here in the app"
     >
       {targetOptions.length !== 1 && (
         <SelectField
@@ -73,10 +74,8 @@ export function EnquiryForm({ targetField, targetOptions }: EnquiryFormProps) {
         control={form.control}
         name="subject"
         label="Subject"
-        placeholder="A second parking bay"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('body')}
+        placeholder="e.g. A second parking bay"
+        onNext={() => form.setFocus('body')}
       />
       <TextField
         control={form.control}

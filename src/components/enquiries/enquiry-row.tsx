@@ -1,5 +1,5 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ENQUIRY_STATUSES, type EnquiryThread } from '@/components/enquiries/enquiry';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -7,7 +7,8 @@ import { Pill } from '@/components/ui/pill';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { colors, radius, spacing } from '@/constants/theme';
+import { UnreadDot } from '@/components/ui/unread-dot';
+import { spacing } from '@/constants/theme';
 import { formatAge } from '@/utils/dates';
 import { joinParts } from '@/utils/text';
 
@@ -31,7 +32,7 @@ export function EnquiryRow({ enquiry, senderName, isUnread = false, onPress }: E
           <Text weight={isUnread ? 'bold' : 'semibold'} numberOfLines={1}>
             {enquiry.subject}
           </Text>
-          {isUnread && <View style={styles.unreadMark} />}
+          {isUnread && <UnreadDot />}
         </Row>
         <Text variant="small" color={isUnread ? 'text' : 'textSecondary'} numberOfLines={2}>
           {enquiry.lastMessagePreview}
@@ -49,10 +50,4 @@ export function EnquiryRow({ enquiry, senderName, isUnread = false, onPress }: E
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.lg },
-  unreadMark: {
-    width: 10,
-    height: 10,
-    borderRadius: radius.pill,
-    backgroundColor: colors.progress,
-  },
 });

@@ -1,6 +1,7 @@
 import { EnquiryForm } from '@/components/enquiries/enquiry-form';
 import { buildHomeOptions } from '@/components/form/home-options';
 import { QueryScreen } from '@/components/layout/query-state';
+import { buildNamedOptions } from '@/components/ui/option';
 import { useCommunities } from '@/queries/use-communities';
 import { useLeases } from '@/queries/use-leases';
 
@@ -25,10 +26,7 @@ function CommunityEnquiryScreen() {
   return (
     <QueryScreen title="New enquiry" query={query} subject="our communities">
       {(communities) => (
-        <EnquiryForm
-          targetField="communityId"
-          targetOptions={communities.map(({ id, name }) => ({ value: id, label: name }))}
-        />
+        <EnquiryForm targetField="communityId" targetOptions={buildNamedOptions(communities)} />
       )}
     </QueryScreen>
   );

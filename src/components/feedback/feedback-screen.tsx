@@ -12,10 +12,10 @@ import { Card } from '@/components/ui/card';
 import { Column } from '@/components/ui/stack';
 import { StarRatingInput } from '@/components/ui/star-rating';
 import { Text } from '@/components/ui/text';
+import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useFormSubmit } from '@/hooks/use-form-submit';
 import { useSubmitFeedback } from '@/queries/use-feedback';
 import { showSuccess } from '@/utils/feedback';
-import { goBack } from '@/utils/navigation';
 import { buildTextSchema } from '@/utils/validation';
 
 const MAX_COMMENT_LENGTH = 1_000;
@@ -27,14 +27,15 @@ const schema = object({
 
 export function FeedbackScreen() {
   const submitFeedback = useSubmitFeedback();
+  const closeScreen = useCloseScreen();
   const form = useForm({
     resolver: yupResolver(schema),
     defaultValues: { rating: 0, comment: '' },
   });
   const submission = useFormSubmit(form, async (values) => {
     await submitFeedback.mutateAsync(values);
-    showSuccess('Thank you for your feedback.');
-    goBack();
+    showSuccess('Thank you for your feedback');
+    closeScreen();
   });
 
   return (

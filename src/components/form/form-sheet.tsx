@@ -18,6 +18,7 @@ export function FormSheet({ submission, submitLabel, isDestructive, ...props }: 
   return (
     <Sheet
       {...props}
+      isLocked={submission.isSubmitting}
       footer={
         <FormActions
           submission={submission}

@@ -9,6 +9,8 @@ interface TextFieldProps<Values extends FieldValues>
   extends BoundFieldProps<Values>, TextInputProps {
   /** Shows a counter. Longer text is kept, and refused by the form's schema. */
   characterLimit?: number;
+  /** Makes the return key "Next", which keeps the keyboard open. */
+  onNext?: () => void;
 }
 
 export function TextField<Values extends FieldValues>({
@@ -18,6 +20,7 @@ export function TextField<Values extends FieldValues>({
   hint,
   isFlexible,
   characterLimit,
+  onNext,
   ...inputProps
 }: TextFieldProps<Values>) {
   const {
@@ -40,6 +43,7 @@ export function TextField<Values extends FieldValues>({
         style={inputProps.multiline && styles.multiline}
         onChangeText={onChange}
         onBlur={onBlur}
+        {...(onNext && { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: onNext })}
         {...inputProps}
       />
     </Field>

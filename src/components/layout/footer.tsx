@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
-import { useBottomInset } from '@/components/layout/tab-screen-context';
+import { useBottomInset } from '@/components/layout/insets';
 import { colors, SCREEN_PADDING, spacing } from '@/constants/theme';
 
 /** Holds the primary action above the keyboard and the home indicator. */

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 
+import { useScrollEndPadding } from '@/components/layout/insets';
 import { type QueryFallbackProps, QueryState } from '@/components/layout/query-state';
 import { useRefreshControl } from '@/components/layout/scroll-content';
-import { useScrollEndPadding } from '@/components/layout/tab-screen-context';
 import { Banner } from '@/components/ui/banner';
 import { CardListItem } from '@/components/ui/card';
 import { SkeletonRows } from '@/components/ui/skeleton';

@@ -6,9 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConnectionBanner } from '@/components/layout/connection-banner';
 import { FocusedStatusBar } from '@/components/layout/focused-status-bar';
 import { Footer } from '@/components/layout/footer';
+import { useScrollEndPadding } from '@/components/layout/insets';
 import type { ScreenProps } from '@/components/layout/screen';
 import { useRefreshControl } from '@/components/layout/scroll-content';
-import { useScrollEndPadding } from '@/components/layout/tab-screen-context';
 import { TitleBar } from '@/components/layout/title-bar';
 import { Gradient } from '@/components/ui/gradient';
 import { Text } from '@/components/ui/text';
@@ -57,6 +57,7 @@ export function PhotoScreen({
       <FocusedStatusBar style={isCollapsed ? 'dark' : 'light'} />
       <ScrollView
         tabIndex={0}
+        keyboardShouldPersistTaps="handled"
         scrollEventThrottle={32}
         refreshControl={refreshControl}
         onScroll={(event) => setIsCollapsed(event.nativeEvent.contentOffset.y > collapseOffset)}

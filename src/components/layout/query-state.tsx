@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactNode, use } from 'react';
@@ -58,10 +59,19 @@ function QueryFallback({
   skeleton = <SkeletonDetail />,
   notFound = NOT_FOUND,
 }: QueryFallbackProps & { query: ScreenQuery }) {
+  const queryClient = useQueryClient();
   const isTabScreen = use(IsTabScreenContext);
   const backAction = isTabScreen
     ? undefined
     : { label: 'Go back', variant: 'secondary' as const, onPress: goBack };
+
+  // The screen's other queries have usually failed for the same reason.
+  function refetchFailedQueries() {
+    void queryClient.refetchQueries({
+      type: 'active',
+      predicate: ({ state }) => state.status === 'error',
+    });
+  }
 
   if (isNotFound(query.error)) {
     return (
@@ -89,7 +99,7 @@ function QueryFallback({
         <ErrorState
           title={`We couldn't load ${subject}`}
           message={toApiError(query.error).message}
-          onRetry={query.refetch}
+          onRetry={refetchFailedQueries}
         />
       </ScrollContent>
     );

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 
+import { useScrollEndPadding } from '@/components/layout/insets';
 import type { ScreenQuery } from '@/components/layout/screen-query';
-import { useScrollEndPadding } from '@/components/layout/tab-screen-context';
 import { colors, SCREEN_PADDING, spacing } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/use-device-status';
 

@@ -54,6 +54,14 @@ export function PhotoViewer({ fileKeys, initialIndex = 0, onClose }: PhotoViewer
           })}
           renderItem={({ item: fileKey, index: pageIndex }) => (
             <Zoomable isZoomed={isZoomed} onZoomChange={setIsZoomed}>
+              {/* The thumbnail is usually cached, so it shows offline and while the original loads. */}
+              <Image
+                accessible={false}
+                accessibilityLabel=""
+                source={buildSource(fileKey, true)}
+                contentFit="contain"
+                style={StyleSheet.absoluteFill}
+              />
               <Image
                 accessibilityLabel={`Photo ${pageIndex + 1}`}
                 source={buildSource(fileKey, false)}

@@ -1,7 +1,10 @@
 import { Stack } from 'expo-router';
 
 import { stackOptions } from '@/components/navigation/stack-options';
+import { useLiveUpdates } from '@/hooks/use-live-updates';
+import { usePushNotifications } from '@/hooks/use-push-notifications';
 import { AccountProvider } from '@/providers/account-provider';
+import { useAccountSync } from '@/queries/use-account';
 import { useSessionStore } from '@/stores/session-store';
 
 export function SignedInLayout() {
@@ -21,6 +24,15 @@ export function SignedInLayout() {
           <Stack.Screen name="staff" />
         </Stack.Protected>
       </Stack>
+      {user.hasProfile && <ServerSync />}
     </AccountProvider>
   );
+}
+
+/** Keeps the user, the cached queries and pushes current on every signed-in route. */
+function ServerSync() {
+  useAccountSync();
+  useLiveUpdates();
+  usePushNotifications();
+  return null;
 }

@@ -1,12 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 
-import { useTabBarOffset } from '@/components/layout/tab-screen-context';
+import { useTabBarOffset } from '@/components/layout/insets';
 import { Icon } from '@/components/ui/icon';
 import { SlidingIndicator } from '@/components/ui/sliding-indicator';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, radius, shadows, sizes, spacing } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
+
+/** Five labels fit the narrowest phone up to this scale. */
+const MAX_LABEL_SCALE = 1.1;
 
 export interface TabDefinition {
   name: string;
@@ -22,9 +26,10 @@ interface TabBarProps {
 
 export function TabBar({ tabs, selectedName, onSelect }: TabBarProps) {
   const bottom = useTabBarOffset();
+  const sideInset = useIsNarrow() ? spacing.sm : spacing.lg;
   const selectedIndex = tabs.findIndex((tab) => tab.name === selectedName);
   return (
-    <View style={[styles.bar, { bottom }]}>
+    <View style={[styles.bar, { bottom, start: sideInset, end: sideInset }]}>
       <View role="tablist" style={styles.tabs}>
         <SlidingIndicator index={selectedIndex} count={tabs.length} style={styles.indicator} />
         {tabs.map(({ name, label, icon }) => {
@@ -45,7 +50,7 @@ export function TabBar({ tabs, selectedName, onSelect }: TabBarProps) {
                 weight={isSelected ? 'bold' : 'medium'}
                 color={color}
                 numberOfLines={1}
-                adjustsFontSizeToFit
+                maxFontSizeMultiplier={MAX_LABEL_SCALE}
               >
                 {label}
               </Text>
@@ -60,8 +65,7 @@ export function TabBar({ tabs, selectedName, onSelect }: TabBarProps) {
 const styles = StyleSheet.create({
   bar: {
     position: 'absolute',
-    start: spacing.lg,
-    end: spacing.lg,
+
     height: sizes.tabBar,
     padding: spacing.xs,
     borderRadius: radius.pill,

@@ -4,7 +4,8 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 
-import type { ListAnnouncementsParams } from '@/api/generated';
+import type { LeaseStatus, ListAnnouncementsParams } from '@/api/generated';
+import { buildNoLeaseState } from '@/components/layout/no-lease-state';
 import { PagedList } from '@/components/layout/paged-list';
 import { Screen } from '@/components/layout/screen';
 import { KIND_ICONS } from '@/components/news/post';
@@ -17,6 +18,7 @@ import { SkeletonPhotoCards } from '@/components/ui/skeleton';
 import type { StateViewProps } from '@/components/ui/state-view';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useFeed } from '@/queries/use-announcements';
+import { useHome } from '@/queries/use-home';
 
 type FeedView = 'latest' | 'events' | 'going';
 
@@ -32,6 +34,13 @@ const VIEW_FILTERS: Record<FeedView, ListAnnouncementsParams> = {
   going: { eventsOnly: true, hasRsvp: true },
 };
 
+/** The lease statuses whose holder receives a community's posts. */
+const AUDIENCE_STATUSES: LeaseStatus[] = ['approved', 'active'];
+
+const NO_HOME_STATE = buildNoLeaseState(
+  "Your community's notices and events appear here once your application is approved.",
+);
+
 export function FeedScreen() {
   const [view, setView] = useState<FeedView>('latest');
   // Null while the search box is closed.
@@ -40,11 +49,16 @@ export function FeedScreen() {
   const query = useFeed({ ...VIEW_FILTERS[view], search });
   const hasSeveralCommunities = new Set(query.data?.rows.map((post) => post.community.id)).size > 1;
 
+  const home = useHome().data;
+  const hasNoHome = home?.leaseCards.every(
+    ({ lease }) => !AUDIENCE_STATUSES.includes(lease.status),
+  );
+
   const emptyStates: Record<FeedView, StateViewProps> = {
     latest: {
       icon: KIND_ICONS.notice,
       title: 'No news yet',
-      message: 'Notices and events appear here once you have a home in one of our communities.',
+      message: 'Notices and events from your community team appear here.',
       action: { label: 'Check again', variant: 'secondary', onPress: query.refetch },
     },
     events: {
@@ -68,6 +82,11 @@ export function FeedScreen() {
     message: 'Try fewer words, or check the spelling.',
     action: { label: 'Show all posts', variant: 'secondary', onPress: () => setSearchText(null) },
   };
+
+  function getEmptyState() {
+    if (hasNoHome) return NO_HOME_STATE;
+    return search ? noMatchState : emptyStates[view];
+  }
 
   return (
     <Screen
@@ -99,7 +118,7 @@ export function FeedScreen() {
         query={query}
         subject="the news"
         skeleton={<SkeletonPhotoCards />}
-        empty={search ? noMatchState : emptyStates[view]}
+        empty={getEmptyState()}
         header={
           view === 'latest' &&
           searchText === null && (

@@ -8,6 +8,7 @@ import { getEventPhase, isEvent, type Post } from '@/components/news/post';
 import { ActionSheet } from '@/components/ui/action-sheet';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { RoundButton } from '@/components/ui/round-button';
+import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useIsOnline } from '@/hooks/use-device-status';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import {
@@ -16,11 +17,11 @@ import {
   usePinAnnouncement,
 } from '@/queries/use-staff-announcements';
 import { showError, showSuccess } from '@/utils/feedback';
-import { goBack } from '@/utils/navigation';
 import { formatCount } from '@/utils/numbers';
 
 export function PostActions({ post }: { post: Post }) {
   const isOnline = useIsOnline();
+  const closeScreen = useCloseScreen();
   const menu = useDisclosure();
   const cancelSheet = useDisclosure();
   const deleteSheet = useDisclosure();
@@ -35,20 +36,20 @@ export function PostActions({ post }: { post: Post }) {
 
   function togglePin() {
     pin.mutate(!post.isPinned, {
-      onSuccess: ({ isPinned }) => showSuccess(isPinned ? 'Pinned to the top.' : 'Unpinned.'),
+      onSuccess: ({ isPinned }) => showSuccess(isPinned ? 'Pinned to the top' : 'Unpinned'),
       onError: showError,
     });
   }
 
   async function cancelEvent() {
     await cancellation.mutateAsync();
-    showSuccess('Event cancelled.');
+    showSuccess('Event cancelled');
   }
 
   async function deletePost() {
     await deletion.mutateAsync();
-    showSuccess('Post deleted.');
-    goBack();
+    showSuccess('Post deleted');
+    closeScreen();
   }
 
   return (

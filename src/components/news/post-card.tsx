@@ -1,6 +1,6 @@
 import Pin from 'lucide-react-native/icons/pin';
 import Users from 'lucide-react-native/icons/users';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Photo } from '@/components/media/photo';
 import {
@@ -14,11 +14,12 @@ import {
 } from '@/components/news/post';
 import { PressableCard } from '@/components/ui/card';
 import { DateTile } from '@/components/ui/date-tile';
-import { Icon } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
 import { Pill, type PillContent } from '@/components/ui/pill';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { colors, radius, sizes, spacing } from '@/constants/theme';
+import { UnreadDot } from '@/components/ui/unread-dot';
+import { colors, radius, spacing } from '@/constants/theme';
 import { formatAge } from '@/utils/dates';
 import { formatNumber } from '@/utils/numbers';
 import { joinParts } from '@/utils/text';
@@ -73,7 +74,7 @@ function NoticeCard({ post, caption, onPress }: PostCardProps) {
       <Row gap="md">
         <Column isFlexible gap="xs">
           <Row>
-            {post.isUnread && <View style={styles.unreadDot} />}
+            {post.isUnread && <UnreadDot />}
             <Caption text={joinParts('Notice', age)} />
           </Row>
           <Text weight="semibold" numberOfLines={2}>
@@ -94,9 +95,7 @@ function PinnedCard({ post, caption, onPress }: PostCardProps) {
   return (
     <PressableCard label={buildLabel(post, 'Pinned')} style={styles.pinned} onPress={onPress}>
       <Row gap="md">
-        <View style={styles.pinTile}>
-          <Icon icon={Pin} size="large" color="warning" />
-        </View>
+        <IconTile icon={Pin} tone="plain" />
         <Column isFlexible>
           <PostTitle post={post} />
           <Text variant="small" color="warning" numberOfLines={1}>
@@ -112,7 +111,7 @@ function PinnedCard({ post, caption, onPress }: PostCardProps) {
 function PostTitle({ post }: Pick<PostCardProps, 'post'>) {
   return (
     <Row>
-      {post.isUnread && <View style={styles.unreadDot} />}
+      {post.isUnread && <UnreadDot />}
       <Text weight="semibold" numberOfLines={2}>
         {post.title}
       </Text>
@@ -151,13 +150,4 @@ const styles = StyleSheet.create({
   eventCaption: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   thumbnail: { width: 88, height: 88, borderRadius: radius.control },
   pinned: { borderColor: colors.sun, backgroundColor: colors.warningTint },
-  pinTile: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.control,
-    backgroundColor: colors.card,
-  },
-  unreadDot: { width: 8, height: 8, borderRadius: radius.pill, backgroundColor: colors.progress },
 });

@@ -25,6 +25,7 @@ import {
 } from '@/components/news/post-form-values';
 import { Button } from '@/components/ui/button';
 import { CardList } from '@/components/ui/card';
+import { buildNamedOptions } from '@/components/ui/option';
 import { RoundButton } from '@/components/ui/round-button';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Sheet } from '@/components/ui/sheet';
@@ -98,10 +99,10 @@ export function PostForm({ communities, post, onSubmit }: PostFormProps) {
           control={control}
           name="communityId"
           label="Community"
-          options={communities.map(({ id, name }) => ({ value: id, label: name }))}
+          options={buildNamedOptions(communities)}
         />
       )}
-      <TextField control={control} name="title" label="Title" />
+      <TextField control={control} name="title" label="Title" enterKeyHint="done" />
       {kind === 'event' && <EventFields control={control} />}
       <TextField control={control} name="body" label="Details" multiline />
       <CustomField control={control} name="isPinned">
@@ -156,13 +157,14 @@ function EventFields({ control }: { control: Control<PostFormValues> }) {
         />
       </FieldRow>
       <FieldRow>
-        <TextField control={control} name="venue" label="Where" isFlexible />
+        <TextField control={control} name="venue" label="Where" enterKeyHint="done" isFlexible />
         <TextField
           control={control}
           name="capacity"
           label="Places"
           placeholder="No limit"
           inputMode="numeric"
+          enterKeyHint="done"
           isFlexible
         />
       </FieldRow>

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Share from 'lucide-react-native/icons/share';
 import { useEffect } from 'react';
@@ -16,6 +17,7 @@ import { RoundButton } from '@/components/ui/round-button';
 import { SkeletonPhotoCards, SkeletonRows } from '@/components/ui/skeleton';
 import { TextLink } from '@/components/ui/text-link';
 import { useIsOnline } from '@/hooks/use-device-status';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useRouteId } from '@/hooks/use-route-id';
 import { useAdapters } from '@/providers/adapters-context';
 import { useAnnouncement, useMarkRead, useShareEvent } from '@/queries/use-announcements';
@@ -56,7 +58,12 @@ export function PostScreen() {
                 icon={MessageCircle}
                 title="A question about this?"
                 subtitle="Ask the community team"
-                onPress={() => router.push('/enquiries/new')}
+                onPress={() =>
+                  router.push({
+                    pathname: '/enquiries/new',
+                    params: { subject: post.title, communityId: post.community.id },
+                  })
+                }
               />
             </CardList>
           </PostLayout>
@@ -103,8 +110,13 @@ function EventDetail({ event, query }: { event: Announcement & EventPost; query:
     >
       <PostContent
         post={event}
-        dateAction={isUpcoming && <TextLink label="Add to calendar" onPress={addToCalendar} />}
+        dateAction={isUpcoming && <CalendarButton onPress={addToCalendar} />}
       />
     </PostLayout>
   );
+}
+
+function CalendarButton({ onPress }: { onPress: () => void }) {
+  const props = { label: 'Add to calendar', onPress };
+  return useIsNarrow() ? <RoundButton icon={CalendarPlus} {...props} /> : <TextLink {...props} />;
 }

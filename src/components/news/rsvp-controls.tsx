@@ -44,7 +44,7 @@ export function RsvpControls(props: RsvpControlsProps) {
 
   function leaveEvent() {
     setRsvp.mutate(false, {
-      onSuccess: () => showSuccess("You're no longer going."),
+      onSuccess: () => showSuccess("You're no longer going"),
       onError: showError,
     });
   }

@@ -29,18 +29,25 @@ const NO_POSTS_STATE: StateViewProps = {
   action: { label: 'Write a post', onPress: openComposer },
 };
 
-const NO_MATCH_STATE: StateViewProps = {
-  icon: Search,
-  title: 'No posts match',
-  message: 'Try fewer words, or another filter.',
-};
-
 export function StaffNewsScreen() {
   const [searchText, setSearchText] = useState('');
   const [eventsOnly, setEventsOnly] = useState(false);
   const [communityId, setCommunityId] = useState<string>();
   const search = useDebouncedValue(searchText.trim() || undefined);
   const query = useStaffAnnouncements({ search, eventsOnly, communityId });
+
+  function clearFilters() {
+    setSearchText('');
+    setEventsOnly(false);
+    setCommunityId(undefined);
+  }
+
+  const noMatchState: StateViewProps = {
+    icon: Search,
+    title: 'No posts match',
+    message: 'Try fewer words, or another filter.',
+    action: { label: 'Show all posts', variant: 'secondary', onPress: clearFilters },
+  };
 
   return (
     <Screen
@@ -62,7 +69,7 @@ export function StaffNewsScreen() {
         query={query}
         subject="the news"
         skeleton={<SkeletonPhotoCards />}
-        empty={search || eventsOnly ? NO_MATCH_STATE : NO_POSTS_STATE}
+        empty={search || eventsOnly ? noMatchState : NO_POSTS_STATE}
         renderRow={(post) => (
           <PostCard
             post={post}

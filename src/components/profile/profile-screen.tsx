@@ -7,31 +7,34 @@ import { NationalityField } from '@/components/profile/nationality-field';
 import { profileSchema, toProfileValues } from '@/components/profile/profile-values';
 import { Avatar } from '@/components/ui/avatar';
 import { Section } from '@/components/ui/section';
-import { Column } from '@/components/ui/stack';
+import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useFormSubmit } from '@/hooks/use-form-submit';
 import { useCurrentUser } from '@/providers/user-context';
 import { useUpdateProfile } from '@/queries/use-account';
 import { showSuccess } from '@/utils/feedback';
-import { goBack } from '@/utils/navigation';
 
 export function ProfileScreen() {
   const user = useCurrentUser();
   const updateProfile = useUpdateProfile();
+  const closeScreen = useCloseScreen();
   const form = useForm({
     resolver: yupResolver(profileSchema),
     defaultValues: toProfileValues(user),
   });
   const submission = useFormSubmit(form, async (values) => {
     await updateProfile.mutateAsync(values);
-    showSuccess('Profile saved.');
-    goBack();
+    showSuccess('Profile saved');
+    closeScreen();
   });
 
   return (
     <FormScreen title="Profile" submission={submission} submitLabel="Save">
-      <Column gap="sm" align="center">
-        <Avatar name={user.fullName} size="large" />
+      <Column gap="sm">
+        <Row justify="center">
+          <Avatar name={user.fullName} size="large" />
+        </Row>
         {user.email !== '' && (
           <Text variant="small" color="textSecondary" isCentered>
             Signed in as {user.email}
@@ -44,15 +47,13 @@ export function ProfileScreen() {
         label="Full name"
         autoComplete="name"
         autoCapitalize="words"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('mobile')}
+        onNext={() => form.setFocus('mobile')}
       />
       <TextField
         control={form.control}
         name="mobile"
         label="Mobile number"
-        placeholder="050 123 4567"
+        placeholder="e.g. 050 123 4567"
         autoComplete="tel"
         inputMode="tel"
         enterKeyHint="done"
@@ -69,9 +70,7 @@ export function ProfileScreen() {
         label="Contact's name"
         autoComplete="off"
         autoCapitalize="words"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('emergencyContactMobile')}
+        onNext={() => form.setFocus('emergencyContactMobile')}
       />
       <TextField
         control={form.control}

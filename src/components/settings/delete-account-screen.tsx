@@ -37,7 +37,7 @@ export function DeleteAccountScreen() {
 
   async function deleteAccount() {
     await deletion.mutateAsync();
-    showSuccess('Your account has been deleted.');
+    showSuccess('Your account has been deleted');
     await signOut();
   }
 

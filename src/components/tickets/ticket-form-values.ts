@@ -1,5 +1,6 @@
 import { array, mixed, object, type ObjectSchema, string } from 'yup';
 
+import type { FileStore } from '@/adapters/file-store';
 import { type Lease, TicketCategory, TicketScope, VisitWindow } from '@/api/generated';
 import type { DraftPhoto, TicketDraft, TicketFormValues } from '@/stores/ticket-draft-store';
 import { buildTextSchema } from '@/utils/validation';
@@ -22,15 +23,20 @@ export const ticketSchema: ObjectSchema<TicketFormValues> = object({
 });
 
 /** A sole lease is chosen for the user. A drafted lease that has since ended is dropped. */
-export function buildFormValues(draft: TicketDraft, leases: Lease[]): Partial<TicketFormValues> {
+export function buildFormValues(
+  draft: TicketDraft,
+  leases: Lease[],
+  fileStore: FileStore,
+): Partial<TicketFormValues> {
   const lease =
     leases.length === 1 ? leases[0] : leases.find(({ id }) => id === draft.values.leaseId);
+  const photos = draft.values.photos ?? [];
   return {
     scope: 'unit',
     description: '',
-    photos: [],
     visitWindow: 'any',
     ...draft.values,
     leaseId: lease?.id ?? '',
+    photos: photos.map((photo) => ({ ...photo, file: fileStore.locateKeptFile(photo.file) })),
   };
 }

@@ -55,17 +55,17 @@ interface TicketFormProps {
 }
 
 export function TicketForm({ initialDraft, leases }: TicketFormProps) {
+  const { fileStore } = useAdapters();
   const [draft] = useState(initialDraft);
   const form = useForm<TicketFormValues>({
     resolver: yupResolver(ticketSchema),
-    defaultValues: buildFormValues(draft, leases),
+    defaultValues: buildFormValues(draft, leases, fileStore),
   });
   const { control } = form;
   const values = useWatch({ control }) as TicketDraft['values'];
   const uploads = usePhotoUploads(form);
   const creation = useCreateTicket(draft.id);
   const submission = useFormSubmit(form, submitTicket);
-  const { fileStore } = useAdapters();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const discardSheet = useDisclosure();

@@ -67,7 +67,7 @@ function CancelControl({ ticket }: { ticket: Ticket }) {
         {...sheet.sheetProps}
         title="Cancel this request?"
         message="Nobody will come to look at it. You can send a new request at any time."
-        confirmLabel="Cancel request"
+        confirmLabel="Yes, cancel it"
         cancelLabel="Keep it"
         isDestructive
         onConfirm={cancelTicket}

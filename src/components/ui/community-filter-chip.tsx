@@ -1,6 +1,7 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 
 import { Chip } from '@/components/ui/chip';
+import { buildNamedOptions } from '@/components/ui/option';
 import { OptionSheet } from '@/components/ui/option-sheet';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useStaffCommunities } from '@/queries/use-communities';
@@ -31,7 +32,7 @@ export function CommunityFilterChip({ value, onChange }: CommunityFilterChipProp
         title="Community"
         options={[
           { value: undefined, label: 'All communities' },
-          ...communities.map(({ id, name }) => ({ value: id, label: name })),
+          ...buildNamedOptions(communities),
         ]}
         value={value}
         onChange={onChange}

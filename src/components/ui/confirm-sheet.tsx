@@ -60,6 +60,7 @@ export function ConfirmSheet({
       isOpen={isOpen}
       title={title}
       subtitle={message}
+      isLocked={isConfirming}
       onClose={onClose}
       onDismissed={() => setErrorMessage('')}
       footer={
@@ -71,7 +72,12 @@ export function ConfirmSheet({
             isLoading={isConfirming}
             onPress={confirm}
           />
-          <Button label={cancelLabel} variant="secondary" onPress={onClose} />
+          <Button
+            label={cancelLabel}
+            variant="secondary"
+            isDisabled={isConfirming}
+            onPress={onClose}
+          />
         </>
       }
     >

@@ -38,6 +38,9 @@ const styles = StyleSheet.create({
     marginHorizontal: spacing.lg,
     padding: spacing.lg,
     borderRadius: radius.card,
+    // Outlines the message on the slate header.
+    borderWidth: 1,
+    borderColor: colors.fillOnDark,
     backgroundColor: colors.slate,
     boxShadow: shadows.floating,
   },

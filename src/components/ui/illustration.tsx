@@ -1,10 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useId } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { Icon } from '@/components/ui/icon';
 import { colors, gradients, radius, shadows } from '@/constants/theme';
+
+const MIN_REGULAR_HEIGHT = 640;
 
 const VARIANTS = {
   info: gradients.highlight,
@@ -24,10 +26,12 @@ export function Illustration({
   tone?: IllustrationTone;
 }) {
   const gradientId = useId();
+  // A short phone needs the room for the text and the action.
+  const scale = useWindowDimensions().height < MIN_REGULAR_HEIGHT ? 0.7 : 1;
   const [startColor, endColor] = VARIANTS[tone];
   return (
     <View aria-hidden style={styles.illustration}>
-      <Svg width={200} height={150} viewBox="0 14 200 150">
+      <Svg width={200 * scale} height={150 * scale} viewBox="0 14 200 150">
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
             <Stop offset={0} stopColor={startColor} />
@@ -40,7 +44,7 @@ export function Illustration({
         <Path d="M32 160V84c0-36 30-52 68-68 38 16 68 32 68 68v76z" fill={`url(#${gradientId})`} />
         <Rect y={159} width={200} height={3} rx={1.5} fill={colors.border} />
       </Svg>
-      <View style={styles.badge}>
+      <View style={[styles.badge, { top: 48 * scale, width: 72 * scale, height: 72 * scale }]}>
         <Icon icon={icon} size="illustration" color={tone} />
       </View>
     </View>
@@ -48,13 +52,10 @@ export function Illustration({
 }
 
 const styles = StyleSheet.create({
-  illustration: { alignSelf: 'center' },
+  illustration: { alignSelf: 'center', alignItems: 'center' },
   badge: {
     position: 'absolute',
-    top: 48,
-    start: 64,
-    width: 72,
-    height: 72,
+
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,

@@ -7,7 +7,12 @@ export function MapPin({ label, isSelected }: { label?: string; isSelected?: boo
   if (!label) return <View style={[styles.pin, styles.dot]} />;
   return (
     <View style={[styles.pin, styles.labelled, isSelected && styles.selected]}>
-      <Text variant="small" weight="bold" color={isSelected ? 'slate' : 'textOnDark'}>
+      <Text
+        variant="small"
+        weight="bold"
+        color={isSelected ? 'slate' : 'textOnDark'}
+        numberOfLines={1}
+      >
         {label}
       </Text>
     </View>

@@ -1,17 +1,19 @@
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
-import { CardList } from '@/components/ui/card';
+import { CardListItem } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import type { Option } from '@/components/ui/option';
 import { SearchInput } from '@/components/ui/search-input';
 import { Sheet, type SheetControls } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { sizes, spacing } from '@/constants/theme';
+import { SCREEN_PADDING, sizes, spacing } from '@/constants/theme';
 
 const MIN_SEARCHABLE_COUNT = 12;
+/** Fills the tallest phone, so that the sheet opens at its final height. */
+const INITIAL_ROW_COUNT = 20;
 
 interface OptionSheetProps<Value> extends SheetControls {
   title: string;
@@ -43,28 +45,51 @@ export function OptionSheet<Value>({
           <SearchInput label="Search" value={search} onChange={setSearch} />
         )
       }
+      list={
+        <FlatList
+          data={matchingOptions}
+          tabIndex={0}
+          keyExtractor={(option) => String(option.value)}
+          initialNumToRender={INITIAL_ROW_COUNT}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.list}
+          ListEmptyComponent={
+            <Text color="textSecondary">Nothing matches. Check the spelling.</Text>
+          }
+          renderItem={({ item, index }) => (
+            <CardListItem isFirst={index === 0} isLast={index === matchingOptions.length - 1}>
+              <OptionRow
+                label={item.label}
+                isSelected={item.value === value}
+                onPress={() => chooseOption(item)}
+              />
+            </CardListItem>
+          )}
+        />
+      }
       onDismissed={() => setSearch('')}
+    />
+  );
+}
+
+interface OptionRowProps {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function OptionRow({ label, isSelected, onPress }: OptionRowProps) {
+  return (
+    <Touchable
+      role="radio"
+      label={label}
+      aria-checked={isSelected}
+      style={styles.option}
+      onPress={onPress}
     >
-      {matchingOptions.length === 0 ? (
-        <Text color="textSecondary">Nothing matches. Check the spelling.</Text>
-      ) : (
-        <CardList>
-          {matchingOptions.map((option) => (
-            <Touchable
-              key={String(option.value)}
-              role="radio"
-              label={option.label}
-              aria-checked={option.value === value}
-              style={styles.option}
-              onPress={() => chooseOption(option)}
-            >
-              <Text weight={option.value === value ? 'semibold' : 'regular'}>{option.label}</Text>
-              {option.value === value && <Icon icon={Check} color="success" />}
-            </Touchable>
-          ))}
-        </CardList>
-      )}
-    </Sheet>
+      <Text weight={isSelected ? 'semibold' : 'regular'}>{label}</Text>
+      {isSelected && <Icon icon={Check} color="success" />}
+    </Touchable>
   );
 }
 
@@ -74,6 +99,7 @@ function foldText(text: string): string {
 }
 
 const styles = StyleSheet.create({
+  list: { paddingHorizontal: SCREEN_PADDING, paddingBottom: spacing.sm },
   option: {
     minHeight: sizes.control,
     flexDirection: 'row',

@@ -5,10 +5,17 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useBottomInset } from '@/components/layout/tab-screen-context';
+import { useBottomInset } from '@/components/layout/insets';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { ANIMATION_DURATION_MS, colors, radius, SCREEN_PADDING, spacing } from '@/constants/theme';
+import {
+  ANIMATION_DURATION_MS,
+  colors,
+  radius,
+  SCREEN_PADDING,
+  sizes,
+  spacing,
+} from '@/constants/theme';
 
 const ENTRY_OFFSET = 160;
 const CLOSE_DRAG_DISTANCE = 80;
@@ -26,13 +33,22 @@ interface SheetProps extends SheetControls {
   /** Stays in view while `children` scroll. */
   toolbar?: ReactNode;
   children?: ReactNode;
+  /** A virtualised list, in place of `children`. */
+  list?: ReactNode;
   footer?: ReactNode;
+  /** Keeps the sheet open during a request, so that a failure has somewhere to show. */
+  isLocked?: boolean;
   /** Called once the sheet has gone. iOS cannot present another sheet or a picker before that. */
   onDismissed?: () => void;
 }
 
-export function Sheet({ isOpen, onDismissed, ...props }: SheetProps) {
+export function Sheet({ isOpen, isLocked, onClose, onDismissed, ...props }: SheetProps) {
   useAndroidDismissal(isOpen, onDismissed);
+
+  function requestClose() {
+    if (!isLocked) onClose();
+  }
+
   return (
     <Modal
       visible={isOpen}
@@ -41,10 +57,10 @@ export function Sheet({ isOpen, onDismissed, ...props }: SheetProps) {
       navigationBarTranslucent
       animationType="fade"
       aria-label={props.title}
-      onRequestClose={props.onClose}
+      onRequestClose={requestClose}
       onDismiss={onDismissed}
     >
-      <SheetPanel {...props} />
+      <SheetPanel {...props} onClose={requestClose} />
     </Modal>
   );
 }
@@ -65,6 +81,7 @@ function SheetPanel({
   illustration,
   toolbar,
   children,
+  list,
   footer,
   onClose,
 }: Omit<SheetProps, 'isOpen'>) {
@@ -85,12 +102,20 @@ function SheetPanel({
 
   return (
     <GestureHandlerRootView style={styles.root}>
-      <Pressable role="button" aria-label="Close" style={styles.backdrop} onPress={onClose} />
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={spacing.md - paddingBottom}
-        style={[styles.positioner, { marginTop: insets.top + spacing.sm }]}
+        style={styles.positioner}
       >
+        <Pressable
+          role="button"
+          aria-label="Close"
+          style={[
+            styles.closeArea,
+            { minHeight: Math.max(insets.top + spacing.sm, sizes.touchTarget) },
+          ]}
+          onPress={onClose}
+        />
         <Animated.View style={[styles.panel, { paddingBottom }, slide]}>
           <GestureDetector gesture={drag}>
             <View collapsable={false} style={styles.header}>
@@ -122,6 +147,7 @@ function SheetPanel({
               {children}
             </ScrollView>
           )}
+          {list}
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
@@ -130,9 +156,9 @@ function SheetPanel({
 }
 
 const styles = StyleSheet.create({
-  root: { flex: 1 },
-  backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
-  positioner: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  root: { flex: 1, backgroundColor: colors.backdrop },
+  positioner: { flex: 1 },
+  closeArea: { flexGrow: 1 },
   panel: {
     flexShrink: 1,
     borderTopStartRadius: radius.panel,

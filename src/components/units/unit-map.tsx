@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ListUnitCountsParams, UnitCount } from '@/api/generated';
+import { useBottomInset } from '@/components/layout/insets';
 import { QueryState } from '@/components/layout/query-state';
 import { ScrollContent } from '@/components/layout/scroll-content';
-import { useBottomInset } from '@/components/layout/tab-screen-context';
 import { Button } from '@/components/ui/button';
 import { IconTile } from '@/components/ui/icon-tile';
 import { SkeletonBlock } from '@/components/ui/skeleton';
