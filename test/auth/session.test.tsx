@@ -4,7 +4,7 @@ import { buildNotice } from '../news/builders';
 import { api, buildPage, getSentBodies } from '../support/api';
 import { createFakeAdapters } from '../support/fake-adapters';
 import { advanceTime, fillField, pressControl, renderApp, screen } from '../support/render-app';
-import { PROSPECT } from '../support/users';
+import { PROSPECT, STAFF } from '../support/users';
 
 const NEW_USER = { ...PROSPECT, fullName: '', mobile: '', hasProfile: false };
 
@@ -79,4 +79,12 @@ test('the first-run form refuses a landline', async () => {
   await pressControl('Continue');
 
   expect(await screen.findByText(/^Enter a mobile number/)).toBeOnTheScreen();
+});
+
+test('for staff, Back on a screen that a link opened leads to the Queue', async () => {
+  await renderApp('/settings', { user: STAFF });
+
+  await pressControl('Back');
+
+  expect(await screen.findByRole('tab', { name: 'Queue', selected: true })).toBeOnTheScreen();
 });
