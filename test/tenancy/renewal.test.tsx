@@ -2,10 +2,13 @@ import { calculateSuggestedRent, describeRentChange } from '@/components/renewal
 
 import { buildLeaseDetail } from './builders';
 import { api, getSentBodies } from '../support/api';
+import { buildLease } from '../support/leases';
 import { pressControl, renderApp, screen, setOffline } from '../support/render-app';
 
-function replyWithOffer() {
-  api.onGet('/leases/lease-1').reply(200, buildLeaseDetail());
+const BACKDATED_TERM = { startDate: '2027-01-08', endDate: '2028-01-07' };
+
+function replyWithOffer(detail = buildLeaseDetail()) {
+  api.onGet('/leases/lease-1').reply(200, detail);
   api.onGet('/leases/lease-1/renewal-options').reply(200, {
     annualRent: 124_000_00,
     plans: [1, 2].map((instalments) => ({ instalments, schedule: [] })),
@@ -61,6 +64,23 @@ test('acceptance sends the chosen instalments and the rent that was shown', asyn
   expect(getSentBodies('post', '/leases/lease-1/renewal-offer/accept')).toEqual([
     { instalments: 2, expectedAnnualRent: 124_000_00 },
   ]);
+});
+
+test('a backdated renewal says that it starts on acceptance', async () => {
+  replyWithOffer(buildLeaseDetail({ nextTerm: BACKDATED_TERM }));
+
+  await renderApp('/leases/lease-1/renew');
+
+  expect(await screen.findByText('Your new lease starts as soon as you accept')).toBeOnTheScreen();
+});
+
+test('a backdated renewal after a rejection says that it waits for approval', async () => {
+  const renewal = buildLease({ id: 'renewal-1', status: 'rejected' });
+  replyWithOffer(buildLeaseDetail({ nextTerm: BACKDATED_TERM, renewal }));
+
+  await renderApp('/leases/lease-1/renew');
+
+  expect(await screen.findByText('You can withdraw until we approve it')).toBeOnTheScreen();
 });
 
 test('offline, Accept is disabled', async () => {

@@ -89,9 +89,7 @@ function DeductionSheet({
         control={form.control}
         name="description"
         label="What is it for?"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('amount')}
+        onNext={() => form.setFocus('amount')}
       />
       <TextField
         control={form.control}

@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
@@ -77,6 +77,7 @@ function findRecordBlocker(options: MoveOutOptions): StateViewProps | null {
 
 function RecordMoveOutForm({ query, options }: { query: ScreenQuery; options: MoveOutOptions }) {
   const { lease, resident, earliestVacatingDate, latestVacatingDate } = options;
+  const navigation = useNavigation();
   const recording = useRecordMoveOut(lease.id);
   const form = useForm({
     resolver: yupResolver(schema),
@@ -85,7 +86,8 @@ function RecordMoveOutForm({ query, options }: { query: ScreenQuery; options: Mo
   const submission = useFormSubmit(form, async (plan) => {
     const { moveOut } = await recording.mutateAsync(plan);
     showSuccess('Move-out recorded');
-    router.replace(`/staff/move-outs/${moveOut.id}`);
+    // If the user left during the request, `replace` would remove another screen.
+    if (navigation.isFocused()) router.replace(`/staff/move-outs/${moveOut.id}`);
   });
 
   return (

@@ -20,11 +20,11 @@ import { DetailRow } from '@/components/ui/detail-row';
 import { Pill } from '@/components/ui/pill';
 import { Row } from '@/components/ui/stack';
 import { UnitSummaryCard } from '@/components/units/unit-summary-card';
+import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useFormSubmit } from '@/hooks/use-form-submit';
 import { useSaveOffer } from '@/queries/use-renewals';
 import { countDaysUntil, formatDate } from '@/utils/dates';
 import { showSuccess } from '@/utils/feedback';
-import { goBack } from '@/utils/navigation';
 import { formatAmount, formatNumber, formatPrice, parseAmount } from '@/utils/numbers';
 import { buildAmountSchema, toFils } from '@/utils/validation';
 
@@ -39,12 +39,13 @@ interface StaffOfferFormProps {
 
 export function StaffOfferForm({ title, query, review }: StaffOfferFormProps) {
   const { lease, offer, nextTerm, standing, listedAnnualRent, decisions } = review;
+  const closeScreen = useCloseScreen();
   const saveOffer = useSaveOffer(review);
   const form = useForm({ resolver: yupResolver(schema), defaultValues: { annualRent: '' } });
   const submission = useFormSubmit(form, async ({ annualRent }) => {
     await saveOffer.mutateAsync(toFils(annualRent));
     showSuccess('Offer sent');
-    goBack();
+    closeScreen();
   });
   const typedRent = parseAmount(useWatch({ control: form.control, name: 'annualRent' }));
   const isPastEndDate = countDaysUntil(lease.endDate) < 0;

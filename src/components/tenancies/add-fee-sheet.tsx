@@ -55,9 +55,7 @@ export function AddFeeSheet({ leaseId, ...sheetProps }: SheetControls & { leaseI
         label="What is it for?"
         placeholder="Replacement key"
         autoCapitalize="sentences"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('amount')}
+        onNext={() => form.setFocus('amount')}
       />
       <TextField
         control={form.control}
