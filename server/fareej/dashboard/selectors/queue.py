@@ -21,9 +21,14 @@ DEFAULT_COLUMNS = {
     "item_user_id": F("user_id"),
     "item_unit_id": F("unit_id"),
     "date": Cast(Value(None), DateField()),
-    "document_type": Value(None, CharField()),
-    "move_status": Value(None, CharField()),
-    "enquiry_subject": Value(None, CharField()),
+    "detail": Value(None, CharField()),
+}
+# The item field that the `detail` column fills. Each further column would slow all eight sources.
+DETAIL_FIELDS = {
+    QueueKind.DOCUMENT: "document_type",
+    QueueKind.MOVE_IN: "move_status",
+    QueueKind.MOVE_OUT: "move_status",
+    QueueKind.ENQUIRY: "enquiry_subject",
 }
 
 Sources = dict[QueueKind, QueueSource]
@@ -87,9 +92,17 @@ def _add_names(rows: list[QueueItem]) -> list[QueueItem]:
     unit_codes = dict(units.values_list("id", "code"))
     return [
         row
+        | _get_detail_fields(row)
         | {
             "full_name": full_names[row["item_user_id"]],
             "unit_code": unit_codes.get(row["item_unit_id"]),
         }
         for row in rows
     ]
+
+
+def _get_detail_fields(row: QueueItem) -> QueueItem:
+    fields: QueueItem = dict.fromkeys(DETAIL_FIELDS.values())
+    if field := DETAIL_FIELDS.get(row["kind"]):
+        fields[field] = row["detail"]
+    return fields

@@ -77,7 +77,7 @@ def _build_document_source(leases: QuerySet[Lease], community_ids: list[UUID]) -
         Subquery(owner_leases.values("unit_id")[:1]),
         output_field=models.UUIDField(),
     )
-    return QueueSource(documents, {"item_unit_id": unit_id, "document_type": F("type")})
+    return QueueSource(documents, {"item_unit_id": unit_id, "detail": F("type")})
 
 
 def _build_move_source(moves: QuerySet[MoveRequest], move_type: MoveType) -> QueueSource:
@@ -91,7 +91,7 @@ def _build_move_source(moves: QuerySet[MoveRequest], move_type: MoveType) -> Que
             "item_user_id": F("lease__user_id"),
             "item_unit_id": F("lease__unit_id"),
             "date": Coalesce("scheduled_date", "requested_date"),
-            "move_status": F("status"),
+            "detail": F("status"),
         },
     )
 
@@ -127,7 +127,7 @@ def _build_expired_lease_source(leases: QuerySet[Lease], today: date) -> QueueSo
 def _build_enquiry_source(community_ids: list[UUID]) -> QueueSource:
     return QueueSource(
         Enquiry.objects.filter(community_id__in=community_ids, status=EnquiryStatus.OPEN),
-        {"waiting_since": F("last_message_at"), "enquiry_subject": F("subject")},
+        {"waiting_since": F("last_message_at"), "detail": F("subject")},
     )
 
 

@@ -71,9 +71,11 @@ def get_tenancy(staff: User, lease_id: UUID) -> Tenancy:
         .get(id=lease_id)
     )
     moves = list(lease.move_requests.all())
+    # An open lease puts its own tenant in scope, so only a past one needs the scope's subqueries.
+    is_open = lease.status in OPEN_STATUSES
+    visible_documents = Document.objects.all() if is_open else get_staff_documents(staff)
     documents = list(
-        get_staff_documents(staff)
-        .filter(Q(lease=None) | Q(lease=lease), user_id=lease.user_id)
+        visible_documents.filter(Q(lease=None) | Q(lease=lease), user_id=lease.user_id)
         .select_related("file")
         .order_by("created_at")
     )
