@@ -22,6 +22,7 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { colors, radius, spacing, tones } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { countDaysUntil } from '@/utils/dates';
 import { formatCount } from '@/utils/numbers';
 import { joinParts } from '@/utils/text';
@@ -67,13 +68,14 @@ export function MovingInCard({ card, home }: { card: LeaseCard; home: Home }) {
 
 function StepRow({ step, number }: { step: MovingInStep; number: number }) {
   const { href, payableCharge } = step;
+  const isNarrow = useIsNarrow();
   return (
     <>
       <ListRow
         leading={<StepMarker state={step.state} number={number} />}
         title={step.title}
         subtitle={step.subtitle}
-        trailing={payableCharge && <DeadlinePill charge={payableCharge} />}
+        trailing={payableCharge && !isNarrow && <DeadlinePill charge={payableCharge} />}
         hasChevron={href !== undefined && step.state !== 'done'}
         onPress={href ? () => router.push(href) : undefined}
       />

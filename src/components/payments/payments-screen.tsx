@@ -14,6 +14,7 @@ import { NextChargeCard } from '@/components/payments/next-charge-card';
 import { RefundBanners } from '@/components/payments/refund-banners';
 import { CardList } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
+import { Section } from '@/components/ui/section';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { StateView } from '@/components/ui/state-view';
 import type { PagedQuery } from '@/queries/paging';
@@ -93,6 +94,7 @@ function SettledLedger({ dues, duesQuery, historyQuery }: LedgerProps) {
     <>
       {historyQuery.data && <NothingDueCard />}
       <RefundBanners refunds={dues.refunds} />
+      <Section title="History" />
     </>
   );
   return <HistoryList query={historyQuery} header={header} />;
