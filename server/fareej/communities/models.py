@@ -1,10 +1,8 @@
 from uuid import UUID
 
 from django.contrib.postgres.fields import ArrayField
-from django.contrib.postgres.indexes import GinIndex, OpClass
 from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
-from django.db.models.functions import Upper
 from django.utils import timezone
 
 from fareej.accounts.models import User
@@ -78,7 +76,6 @@ class Unit(BaseModel):
                 condition=IS_AVAILABLE,
                 name="unit_community_rent",
             ),
-            GinIndex(OpClass(Upper("code"), name="gin_trgm_ops"), name="unit_code_search"),
         ]
 
     def __str__(self) -> str:
