@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { StyleSheet, View } from 'react-native';
+import { type Animated, StyleSheet, View } from 'react-native';
 import FlashMessage, { type MessageComponentProps } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,9 +9,23 @@ import { Text } from '@/components/ui/text';
 import { colors, radius, shadows, spacing } from '@/constants/theme';
 
 const DURATION_MS = 3_000;
+const HIDDEN_OFFSET = -240;
 
 export function FlashMessages() {
-  return <FlashMessage position="top" duration={DURATION_MS} MessageComponent={Message} />;
+  return (
+    <FlashMessage
+      position="top"
+      duration={DURATION_MS}
+      MessageComponent={Message}
+      transitionConfig={buildSlideTransition}
+    />
+  );
+}
+
+/** The library's own transition also fades, which takes the text below a contrast of 4.5. */
+function buildSlideTransition(progress: Animated.Value) {
+  const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [HIDDEN_OFFSET, 0] });
+  return { transform: [{ translateY }] };
 }
 
 function Message({ message }: MessageComponentProps) {
