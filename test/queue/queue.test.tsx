@@ -69,3 +69,14 @@ test('a tenancy opened from its search shows its tenant before its response arri
 
   expect(screen.getByText('+971 50 123 4567')).toBeOnTheScreen();
 });
+
+test('an item opened from the queue shows its summary before any response', async () => {
+  api.onGet('/staff/queue').reply(200, buildEnquiryPage('Parking'));
+  api.onGet(/^\/staff\/enquiries/).reply(() => new Promise(() => undefined));
+  await renderApp('/staff/queue', { user: STAFF });
+
+  await pressControl(/^Parking/);
+
+  expect(screen.getByRole('heading', { name: 'Enquiry' })).toBeOnTheScreen();
+  expect(screen.getByText('Layla Haddad · B-1204 · 1 day')).toBeOnTheScreen();
+});

@@ -13,6 +13,7 @@ import { Screen } from '@/components/layout/screen';
 import type { ScreenQuery } from '@/components/layout/screen-query';
 import { ScrollContent } from '@/components/layout/scroll-content';
 import { LeaseSummaryCard } from '@/components/leases/lease-summary-card';
+import { QueueItemSummary } from '@/components/queue/queue-item-summary';
 import { OpenTenancyButton } from '@/components/tenancies/open-tenancy-button';
 import { Banner } from '@/components/ui/banner';
 import { WriteButton } from '@/components/ui/button';
@@ -30,7 +31,12 @@ import { countDaysUntil, formatDate } from '@/utils/dates';
 export function StaffApplicationScreen() {
   const query = useStaffApplication(useRouteId());
   return (
-    <QueryScreen title="Application" query={query} subject="this application">
+    <QueryScreen
+      title="Application"
+      query={query}
+      subject="this application"
+      summary={<QueueItemSummary />}
+    >
       {(review) => <ApplicationReview review={review} query={query} />}
     </QueryScreen>
   );

@@ -8,6 +8,7 @@ import { ReasonSheet } from '@/components/form/reason-sheet';
 import { QueryScreen } from '@/components/layout/query-state';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
+import { QueueItemSummary } from '@/components/queue/queue-item-summary';
 import { Banner } from '@/components/ui/banner';
 import { WriteButton } from '@/components/ui/button';
 import { CardList } from '@/components/ui/card';
@@ -40,6 +41,7 @@ export function DocumentReviewScreen() {
       title="Document"
       query={query}
       subject="this document"
+      summary={<QueueItemSummary />}
       notFound={NOT_FOUND}
       skeleton={
         <>

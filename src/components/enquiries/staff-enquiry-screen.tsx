@@ -3,6 +3,7 @@ import { ConversationScreen } from '@/components/conversation/conversation-scree
 import { ENQUIRY_CLOSED_MESSAGE } from '@/components/enquiries/enquiry';
 import { EnquiryHeading } from '@/components/enquiries/enquiry-heading';
 import { QueryScreen } from '@/components/layout/query-state';
+import { QueueItemSummary } from '@/components/queue/queue-item-summary';
 import { PersonCard } from '@/components/ui/person-card';
 import { useRouteId } from '@/hooks/use-route-id';
 import {
@@ -18,7 +19,12 @@ export function StaffEnquiryScreen() {
   const closure = useCloseStaffEnquiry(id);
 
   return (
-    <QueryScreen title="Enquiry" query={query} subject="this enquiry">
+    <QueryScreen
+      title="Enquiry"
+      query={query}
+      subject="this enquiry"
+      summary={<QueueItemSummary />}
+    >
       {(enquiry) => (
         <ConversationScreen
           title="Enquiry"

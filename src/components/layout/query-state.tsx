@@ -34,16 +34,18 @@ export function QueryState<Data>({ children, ...props }: QueryStateProps<Data>) 
   return data === undefined ? <QueryFallback {...props} /> : children(data);
 }
 
+interface QueryScreenProps<Data> extends QueryStateProps<Data> {
+  title: string;
+  /** What a list already knows about the record, shown until the record arrives. */
+  summary?: ReactNode;
+}
+
 /** Like `QueryState`, for a screen whose title bar or footer needs the data. */
-export function QueryScreen<Data>({
-  title,
-  children,
-  ...props
-}: QueryStateProps<Data> & { title: string }) {
+export function QueryScreen<Data>({ title, summary, children, ...props }: QueryScreenProps<Data>) {
   const data = getShownData(props.query);
   if (data !== undefined) return children(data);
   return (
-    <Screen title={title}>
+    <Screen title={title} toolbar={summary}>
       <QueryFallback {...props} />
     </Screen>
   );

@@ -13,6 +13,7 @@ import {
   RejectMoveInSheet,
   ScheduleMoveInSheet,
 } from '@/components/move-in/move-in-sheets';
+import { QueueItemSummary } from '@/components/queue/queue-item-summary';
 import { OpenTenancyButton } from '@/components/tenancies/open-tenancy-button';
 import { WriteButton } from '@/components/ui/button';
 import { DecisionHistory } from '@/components/ui/decision-history';
@@ -28,7 +29,12 @@ import { useStaffMoveIn } from '@/queries/use-move-ins';
 export function StaffMoveInScreen() {
   const query = useStaffMoveIn(useRouteId());
   return (
-    <QueryScreen title="Move-in" query={query} subject="this move-in">
+    <QueryScreen
+      title="Move-in"
+      query={query}
+      subject="this move-in"
+      summary={<QueueItemSummary />}
+    >
       {(review) => <MoveInReview review={review} query={query} />}
     </QueryScreen>
   );

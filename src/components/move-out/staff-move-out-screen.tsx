@@ -9,6 +9,7 @@ import { MoveOutSummaryCard } from '@/components/move-out/move-out-summary-card'
 import { SettlementPreview } from '@/components/move-out/settlement-preview';
 import { SettlementStatement } from '@/components/move-out/settlement-statement';
 import { VacatingDateSheet } from '@/components/move-out/vacating-date-sheet';
+import { QueueItemSummary } from '@/components/queue/queue-item-summary';
 import { OpenTenancyButton } from '@/components/tenancies/open-tenancy-button';
 import { WriteButton } from '@/components/ui/button';
 import { DecisionHistory } from '@/components/ui/decision-history';
@@ -56,7 +57,7 @@ export function StaffMoveOutScreen() {
   }
 
   return (
-    <QueryScreen title={TITLE} query={query} subject="this move-out">
+    <QueryScreen title={TITLE} query={query} subject="this move-out" summary={<QueueItemSummary />}>
       {renderReview}
     </QueryScreen>
   );

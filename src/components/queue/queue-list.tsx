@@ -1,22 +1,18 @@
-import { router } from 'expo-router';
 import { Fragment, useState } from 'react';
 
-import type { Lease, QueueItem } from '@/api/generated';
+import type { Lease } from '@/api/generated';
 import {
   ApproveApplicationSheet,
   RejectApplicationSheet,
 } from '@/components/applications/application-sheets';
-import { DOCUMENT_TYPES } from '@/components/documents/document';
 import { PagedList } from '@/components/layout/paged-list';
 import { PushPrompt } from '@/components/notifications/push-prompt';
 import { QueueApplicationCard } from '@/components/queue/queue-application-card';
-import { describeQueueItem, QUEUE_KINDS } from '@/components/queue/queue-items';
-import { ListRow } from '@/components/ui/list-row';
+import { QueueRow } from '@/components/queue/queue-row';
 import { SkeletonDetail } from '@/components/ui/skeleton';
 import type { StateViewProps } from '@/components/ui/state-view';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import type { QueueQuery } from '@/queries/use-queue';
-import { joinParts } from '@/utils/text';
 
 export function QueueList({ query, empty }: { query: QueueQuery; empty: StateViewProps }) {
   // The sheets outlive the card, so that staff who decide second are told who was first.
@@ -57,19 +53,5 @@ export function QueueList({ query, empty }: { query: QueueQuery; empty: StateVie
         </Fragment>
       )}
     </>
-  );
-}
-
-function QueueRow({ item }: { item: QueueItem }) {
-  const { title, timing, href } = describeQueueItem(item);
-  const { icon, tone } = QUEUE_KINDS[item.kind];
-  return (
-    <ListRow
-      icon={item.documentType ? DOCUMENT_TYPES[item.documentType].icon : icon}
-      tone={tone}
-      title={title}
-      subtitle={joinParts(item.fullName, item.unitCode, timing)}
-      onPress={() => router.push(href)}
-    />
   );
 }

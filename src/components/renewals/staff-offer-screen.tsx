@@ -7,6 +7,7 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { OfferReview } from '@/api/generated';
 import { QueryScreen } from '@/components/layout/query-state';
 import { UnavailableScreen } from '@/components/layout/unavailable-screen';
+import { QueueItemSummary } from '@/components/queue/queue-item-summary';
 import { StaffOfferForm } from '@/components/renewals/staff-offer-form';
 import type { StateViewProps } from '@/components/ui/state-view';
 import { useRouteId } from '@/hooks/use-route-id';
@@ -19,7 +20,7 @@ const TITLE = 'Renewal offer';
 export function StaffOfferScreen() {
   const query = useOfferReview(useRouteId());
   return (
-    <QueryScreen title={TITLE} query={query} subject="this lease">
+    <QueryScreen title={TITLE} query={query} subject="this lease" summary={<QueueItemSummary />}>
       {(review) => {
         const blocker = findOfferBlocker(review);
         if (blocker) return <UnavailableScreen title={TITLE} query={query} state={blocker} />;

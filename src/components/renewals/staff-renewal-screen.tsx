@@ -6,6 +6,7 @@ import { ScrollContent } from '@/components/layout/scroll-content';
 import { formatHome, formatRent, formatTerm } from '@/components/leases/lease-labels';
 import { LEASE_STATUS_PILLS } from '@/components/leases/lease-pills';
 import { LeaseSchedule } from '@/components/leases/lease-schedule';
+import { QueueItemSummary } from '@/components/queue/queue-item-summary';
 import { RentCard } from '@/components/renewals/rent-card';
 import { describeRentChange } from '@/components/renewals/rent-change';
 import { ResidentStandingCard } from '@/components/renewals/resident-standing-card';
@@ -29,7 +30,7 @@ const TITLE = 'Renewal';
 export function StaffRenewalScreen() {
   const query = useRenewalReview(useRouteId());
   return (
-    <QueryScreen title={TITLE} query={query} subject="this renewal">
+    <QueryScreen title={TITLE} query={query} subject="this renewal" summary={<QueueItemSummary />}>
       {(review) => (
         <Screen
           title={TITLE}
