@@ -32,7 +32,7 @@ INTERIOR_PHOTOS = [
     ["living-room-1", "kitchen-1", "bedroom-1", "bathroom-1", "balcony-1"],
     ["kitchen-2", "living-room-2", "bedroom-2", "bathroom-1"],
     ["living-room-2", "kitchen-2", "bedroom-2", "balcony-1"],
-    ["studio-1", "kitchen-1", "bathroom-1"],
+    ["studio-1", "kitchen-1", "bathroom-1", "balcony-1"],
     ["living-room-3", "bedroom-1", "kitchen-2", "bathroom-1"],
     ["bedroom-1", "living-room-3", "kitchen-1", "balcony-1"],
     ["balcony-1", "living-room-1", "bedroom-2", "kitchen-2"],

@@ -1,4 +1,5 @@
 import pkgutil
+import shutil
 from importlib import import_module
 from typing import Any
 
@@ -11,6 +12,7 @@ from psycopg import sql
 
 from dev.demo import features
 from dev.demo.portfolio import create_portfolio
+from dev.environment import MEDIA_DIRECTORY
 from fareej.accounts.models import User
 from fareej.notifications.models import Notification
 
@@ -19,12 +21,14 @@ class Command(BaseCommand):
     help = "Creates the database if it is missing, migrates it and seeds the demo data once."
 
     def add_arguments(self, parser: CommandParser) -> None:
-        parser.add_argument("--reset", action="store_true", help="Drop the database first.")
+        parser.add_argument("--reset", action="store_true", help="Delete all data first.")
         parser.add_argument("--empty", action="store_true", help="Seed no demo data.")
 
     def handle(self, *args: Any, reset: bool, empty: bool, **options: Any) -> None:
         check_redis()
         create_database(should_reset=reset)
+        if reset:
+            shutil.rmtree(MEDIA_DIRECTORY, ignore_errors=True)
         call_command("migrate", verbosity=0)
         if not empty and not User.objects.exists():
             self.stdout.write("Seeding demo data.")
