@@ -55,7 +55,10 @@ class Unit(BaseModel):
 
     class Meta:
         constraints = [
-            models.UniqueConstraint(fields=["community", "code"], name="unit_code_unique"),
+            # With `id`, a search for a code within communities reads only this index.
+            models.UniqueConstraint(
+                fields=["community", "code"], include=["id"], name="unit_code_unique"
+            ),
             models.CheckConstraint(
                 condition=models.Q(max_instalments__range=(1, 12)),
                 name="unit_max_instalments_range",

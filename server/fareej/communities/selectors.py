@@ -19,15 +19,19 @@ def get_available_units() -> QuerySet[Unit]:
     return Unit.objects.filter(IS_AVAILABLE).order_by("annual_rent", "id")
 
 
-def count_units_by_community(units: QuerySet[Unit]) -> QuerySet[Any, Any]:
+def count_units_by_community(units: QuerySet[Unit]) -> list[dict[str, Any]]:
     """Return a row with `unit_count` and `lowest_rent` for each community that has `units`."""
-    return (
-        units.values(
-            "community_id",
-            community_name=F("community__name"),
-            lat=F("community__lat"),
-            lng=F("community__lng"),
-        )
-        .annotate(unit_count=Count("*"), lowest_rent=Min("annual_rent"))
-        .order_by("community_name")
+    # Without a join, the groups are read in index order and no unit is sorted.
+    totals = units.order_by().values_list("community_id").annotate(Count("id"), Min("annual_rent"))
+    totals_by_id = {
+        community_id: {"unit_count": unit_count, "lowest_rent": lowest_rent}
+        for community_id, unit_count, lowest_rent in totals
+    }
+    communities = Community.objects.order_by("name").values(
+        "lat", "lng", community_id=F("id"), community_name=F("name")
     )
+    return [
+        {**community, **totals_by_id[community["community_id"]]}
+        for community in communities
+        if community["community_id"] in totals_by_id
+    ]

@@ -8,7 +8,7 @@ from fareej.communities.models import Unit
 from fareej.communities.selectors import get_staff_community_ids
 from fareej.conversations.models import NEWEST_FIRST
 from fareej.core.parsing import normalize_digits
-from fareej.leases.selectors import get_staff_leases
+from fareej.leases.models import Lease
 from fareej.tickets.models import FINISHED_STATUSES, Ticket, TicketComment, TicketEvent
 
 REFERENCE_PATTERN = re.compile(r"#?(\d{1,9})")
@@ -46,10 +46,9 @@ def get_staff_tickets(staff: User) -> QuerySet[Ticket]:
 def search_tickets(staff: User, tickets: QuerySet[Ticket], text: str) -> QuerySet[Ticket]:
     """Return the tickets whose reference, description, resident or unit code matches `text`."""
     text = normalize_digits(text)
-    leases = get_staff_leases(staff).filter(user__full_name__icontains=text)
-    units = Unit.objects.filter(
-        community_id__in=get_staff_community_ids(staff), code__icontains=text
-    )
+    community_ids = list(get_staff_community_ids(staff))
+    leases = Lease.objects.filter(community_id__in=community_ids, user__full_name__icontains=text)
+    units = Unit.objects.filter(community_id__in=community_ids, code__icontains=text)
     # With literal ids, each branch of the OR uses its own index. Across joins it would use none.
     user_ids = set(leases.values_list("user_id", flat=True))
     unit_ids = set(units.values_list("id", flat=True))

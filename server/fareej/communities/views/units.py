@@ -50,7 +50,7 @@ class UnitViewSet(ReadOnlyModelViewSet[Unit]):
     @action(["get"], detail=False, url_path="counts", pagination_class=None)
     def list_counts(self, request: Request) -> Response:
         counts = count_units_by_community(self.filter_queryset(self.get_queryset()))
-        return Response(list(counts))
+        return Response(counts)
 
     @extend_schema(
         operation_id="previewSchedule",
