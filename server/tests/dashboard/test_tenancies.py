@@ -42,6 +42,16 @@ def test_search_finds_a_name_mobile_or_unit_as_typed(community, lease, staff, se
     assert get_values(search_tenancies(staff, search), "id") == [str(lease.id)]
 
 
+@pytest.mark.parametrize(
+    ("full_name", "expected_count"),
+    [("Ali Hassan", 1), ("Fatima Al Zaabi", 1), ("Khalid Salem", 0)],
+)
+def test_two_letters_match_only_the_start_of_a_name(community, staff, full_name, expected_count):
+    create_lease(create_unit(community), user=create_user(full_name=full_name))
+
+    assert search_tenancies(staff, "al").json()["count"] == expected_count
+
+
 def test_search_finds_an_arabic_name(community, lease, staff):
     create_lease(create_unit(community), user=create_user(full_name="راشد المنصوري"))
 

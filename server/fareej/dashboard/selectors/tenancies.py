@@ -23,6 +23,7 @@ from fareej.leases.selectors import get_pending_renewals, get_staff_leases
 from fareej.renewals.selectors import get_offer
 from fareej.renewals.windows import get_offer_window_start_date
 
+TRIGRAM_LENGTH = 3
 MOBILE_PATTERN = re.compile(r"\+?[\d\s().-]+")
 # Runs of letters and runs of digits, so that "b1204" and "B 1204" both find B-1204.
 UNIT_CODE_PART_PATTERN = re.compile(r"\d+|[^\W\d_]+")
@@ -99,15 +100,19 @@ def _build_tenant_condition(text: str) -> Q:
         # Mobiles are stored in E.164, which has no trunk prefix "0" or exit code "00".
         digits = re.sub(r"\D", "", text).lstrip("0")
         return Q(user__mobile__contains=digits) if digits else Q(pk__in=[])
-    return _match_every_part("user__full_name", text.split())
+    return Q(*map(_match_name_word, text.split())) if text.strip() else Q(pk__in=[])
+
+
+def _match_name_word(word: str) -> Q:
+    """A word too short for a trigram must start a name, which the trigram index does cover."""
+    if len(word) >= TRIGRAM_LENGTH:
+        return Q(user__full_name__icontains=word)
+    return Q(user__full_name__istartswith=word) | Q(user__full_name__icontains=f" {word}")
 
 
 def _build_unit_condition(text: str) -> Q:
-    return _match_every_part("unit__code", UNIT_CODE_PART_PATTERN.findall(text))
-
-
-def _match_every_part(field: str, parts: list[str]) -> Q:
-    return Q(*((f"{field}__icontains", part) for part in parts)) if parts else Q(pk__in=[])
+    parts = UNIT_CODE_PART_PATTERN.findall(text)
+    return Q(*(("unit__code__icontains", part) for part in parts)) if parts else Q(pk__in=[])
 
 
 def _get_history(
