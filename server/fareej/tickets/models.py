@@ -77,7 +77,12 @@ class Ticket(BaseModel):
                 condition=Q(status__in=UNRESOLVED_STATUSES),
                 name="ticket_unresolved",
             ),
-            GinIndex(OpClass(Upper("description"), name="gin_trgm_ops"), name="ticket_search"),
+            # The community keeps a common word from matching the whole portfolio's tickets.
+            GinIndex(
+                "community",
+                OpClass(Upper("description"), name="gin_trgm_ops"),
+                name="ticket_search",
+            ),
         ]
 
     @property

@@ -1,3 +1,5 @@
+import django.contrib.postgres.indexes
+import django.db.models.functions.text
 import django.utils.timezone
 import uuid
 from django.db import migrations, models
@@ -44,7 +46,7 @@ class Migration(migrations.Migration):
                 ('user_permissions', models.ManyToManyField(blank=True, help_text='Specific permissions for this user.', related_name='user_set', related_query_name='user', to='auth.permission', verbose_name='user permissions')),
             ],
             options={
-                'abstract': False,
+                'indexes': [models.Index(fields=['id'], include=('is_news_muted',), name='user_news_muted'), django.contrib.postgres.indexes.GinIndex(django.contrib.postgres.indexes.OpClass(django.db.models.functions.text.Upper('full_name'), name='gin_trgm_ops'), name='user_name_search'), django.contrib.postgres.indexes.GinIndex(django.contrib.postgres.indexes.OpClass('mobile', name='gin_trgm_ops'), name='user_mobile_search')],
             },
         ),
     ]

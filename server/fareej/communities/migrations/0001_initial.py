@@ -57,7 +57,8 @@ class Migration(migrations.Migration):
                 ('community', models.ForeignKey(on_delete=django.db.models.deletion.PROTECT, related_name='units', to='communities.community')),
             ],
             options={
-                'constraints': [models.UniqueConstraint(fields=('community', 'code'), name='unit_code_unique'), models.CheckConstraint(condition=models.Q(('max_instalments__range', (1, 12))), name='unit_max_instalments_range', violation_error_message='Allow between 1 and 12 instalments.')],
+                'indexes': [models.Index(condition=models.Q(('status', 'available')), fields=['annual_rent', 'id'], name='unit_rent'), models.Index(condition=models.Q(('status', 'available')), fields=['area_sqft', 'id'], name='unit_area'), models.Index(condition=models.Q(('status', 'available')), fields=['available_from_date', 'id'], name='unit_date'), models.Index(condition=models.Q(('status', 'available')), fields=['community', 'annual_rent', 'id'], include=('bedrooms', 'available_from_date'), name='unit_community_rent')],
+                'constraints': [models.UniqueConstraint(fields=('community', 'code'), include=('id',), name='unit_code_unique'), models.CheckConstraint(condition=models.Q(('max_instalments__range', (1, 12))), name='unit_max_instalments_range', violation_error_message='Allow between 1 and 12 instalments.')],
             },
         ),
     ]

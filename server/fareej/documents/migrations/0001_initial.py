@@ -25,12 +25,13 @@ class Migration(migrations.Migration):
                 ('expiry_date', models.DateField(blank=True, null=True)),
                 ('status', models.CharField(choices=[('pending', 'Pending'), ('accepted', 'Accepted'), ('rejected', 'Rejected')], default='pending')),
                 ('note', models.TextField(blank=True)),
+                ('is_expiry_notified', models.BooleanField(default=False)),
                 ('file', models.OneToOneField(on_delete=django.db.models.deletion.PROTECT, related_name='document', to='media.mediafile')),
                 ('lease', models.ForeignKey(blank=True, null=True, on_delete=django.db.models.deletion.PROTECT, related_name='documents', to='leases.lease')),
                 ('user', models.ForeignKey(on_delete=django.db.models.deletion.CASCADE, related_name='documents', to=settings.AUTH_USER_MODEL)),
             ],
             options={
-                'abstract': False,
+                'indexes': [models.Index(condition=models.Q(('status', 'pending')), fields=['user'], include=('id', 'created_at', 'lease', 'type'), name='document_pending'), models.Index(condition=models.Q(('is_expiry_notified', False)), fields=['expiry_date'], name='document_expiry_unnotified')],
             },
         ),
     ]

@@ -31,6 +31,8 @@ class Migration(migrations.Migration):
                 ('deposit_deadline_date', models.DateField(blank=True, null=True)),
                 ('rejected_at', models.DateTimeField(blank=True, null=True)),
                 ('reject_reason', models.TextField(blank=True)),
+                ('cancelled_at', models.DateTimeField(blank=True, null=True)),
+                ('cancel_reason', models.TextField(blank=True)),
                 ('community', models.ForeignKey(db_index=False, on_delete=django.db.models.deletion.PROTECT, related_name='leases', to='communities.community')),
                 ('previous_lease', models.ForeignKey(blank=True, null=True, on_delete=django.db.models.deletion.PROTECT, related_name='renewals', to='leases.lease')),
                 ('unit', models.ForeignKey(on_delete=django.db.models.deletion.PROTECT, related_name='leases', to='communities.unit')),
@@ -54,7 +56,19 @@ class Migration(migrations.Migration):
         ),
         migrations.AddIndex(
             model_name='lease',
-            index=models.Index(fields=['community', 'status', 'end_date'], name='lease_community_status'),
+            index=models.Index(fields=['community', 'status', 'end_date'], include=('id', 'user', 'unit'), name='lease_community_status'),
+        ),
+        migrations.AddIndex(
+            model_name='lease',
+            index=models.Index(condition=models.Q(('status__in', ['applied', 'renewal_pending'])), fields=['community', 'status'], name='lease_awaiting_review'),
+        ),
+        migrations.AddIndex(
+            model_name='lease',
+            index=models.Index(condition=models.Q(('status', 'approved')), fields=['deposit_deadline_date'], name='lease_deposit_deadline'),
+        ),
+        migrations.AddIndex(
+            model_name='lease',
+            index=models.Index(condition=models.Q(('status', 'rejected')), fields=['rejected_at'], name='lease_rejected'),
         ),
         migrations.AddConstraint(
             model_name='lease',
@@ -71,6 +85,10 @@ class Migration(migrations.Migration):
         migrations.AddConstraint(
             model_name='lease',
             constraint=models.CheckConstraint(condition=models.Q(('instalments__range', (1, 12))), name='lease_instalments_range'),
+        ),
+        migrations.AddIndex(
+            model_name='moverequest',
+            index=models.Index(condition=models.Q(('status__in', ['submitted', 'scheduled'])), fields=['type', 'lease'], include=('id', 'created_at', 'status', 'requested_date', 'scheduled_date'), name='move_request_open'),
         ),
         migrations.AddConstraint(
             model_name='moverequest',
