@@ -13,7 +13,14 @@ const developmentModules = {
 
 module.exports = defineConfig([
   {
-    ignores: ['server/', '.data/', '**/.expo/', 'dist/', 'src/api/generated/', '**/expo-env.d.ts'],
+    ignores: [
+      'server/',
+      '.data/',
+      '**/.expo/',
+      '**/dist/',
+      'src/api/generated/',
+      '**/expo-env.d.ts',
+    ],
   },
   expoConfig,
   {
