@@ -22,6 +22,12 @@ def normalize_digits(text: str) -> str:
     )
 
 
+def fold_text(text: str) -> str:
+    """Drop case, accents and Arabic marks, so that "José" equals "jose" and "أحمد" "احمد"."""
+    characters = unicodedata.normalize("NFKD", normalize_digits(text)).casefold()
+    return "".join(character for character in characters if not unicodedata.combining(character))
+
+
 def parse_amount(text: str) -> int:
     """Return the fils in a decimal AED amount such as "70,000.01"."""
     compact_text = "".join(normalize_digits(text).translate(ARABIC_SEPARATORS).split())

@@ -1,9 +1,12 @@
+from typing import Any
+
 from django.db import models
 from django.db.models import Q
 
 from fareej.accounts.models import User
 from fareej.communities.models import Community, Unit
 from fareej.core.models import BaseModel
+from fareej.core.parsing import fold_text
 from fareej.leases.terms import Instalment, build_schedule
 
 
@@ -28,6 +31,9 @@ class Lease(BaseModel):
     # A copy of `unit.community`, so that staff scopes and audiences need no join.
     community = models.ForeignKey(Community, models.PROTECT, related_name="leases", db_index=False)
     user = models.ForeignKey(User, models.PROTECT, related_name="leases")
+    # A folded copy of `user.full_name`, so that a search reads no other community's people.
+    # A change of name must call `set_tenant_search_name`.
+    tenant_search_name = models.TextField(editable=False)
     status = models.CharField(choices=LeaseStatus, default=LeaseStatus.APPLIED)
     start_date = models.DateField()
     # Inclusive: the last day of the term.
@@ -71,11 +77,17 @@ class Lease(BaseModel):
             ),
         ]
         indexes = [
-            # The included columns spare the Queue and the tenancy search a read of each row.
+            # The included columns spare the Queue a read of each row.
             models.Index(
                 fields=["community", "status", "end_date"],
                 include=["id", "user", "unit"],
                 name="lease_community_status",
+            ),
+            # A search filters and sorts the leases of its communities in this index alone.
+            models.Index(
+                fields=["community"],
+                include=["tenant_search_name", "id", "user", "unit", "status", "start_date"],
+                name="lease_search",
             ),
             models.Index(
                 fields=["community", "status"],
@@ -96,6 +108,11 @@ class Lease(BaseModel):
 
     def __str__(self) -> str:
         return f"{self.user}, {self.unit}"
+
+    def save(self, **options: Any) -> None:
+        if self._state.adding:
+            self.tenant_search_name = fold_text(self.user.full_name)
+        super().save(**options)
 
     @property
     def planned_instalments(self) -> list[Instalment]:

@@ -1,7 +1,6 @@
-from django.contrib.postgres.indexes import GinIndex, OpClass
 from django.db import models
-from django.db.models import F, Q
-from django.db.models.functions import Upper
+from django.db.models import F, Q, Value
+from django.db.models.functions import Concat, Upper
 from django.utils import timezone
 
 from fareej.accounts.models import User
@@ -36,6 +35,17 @@ class Announcement(BaseModel):
     # The iCalendar SEQUENCE.
     revision = models.PositiveIntegerField(default=0)
 
+    # Stored, because changing the case of each post would be most of a search's cost.
+    search_text = models.GeneratedField(
+        expression=Upper(
+            Concat(
+                "title", Value(" "), "body", Value(" "), "venue", output_field=models.TextField()
+            )
+        ),
+        output_field=models.TextField(),
+        db_persist=True,
+    )
+
     class Meta:
         constraints = [
             models.CheckConstraint(
@@ -50,7 +60,6 @@ class Announcement(BaseModel):
                 fields=["community", "-is_pinned", "-published_at", "id"],
                 name="announcement_latest",
             ),
-            models.Index(fields=["-is_pinned", "-published_at", "id"], name="announcement_all"),
             models.Index(
                 fields=["community", "event_start"],
                 condition=Q(kind=AnnouncementKind.EVENT),
@@ -58,12 +67,6 @@ class Announcement(BaseModel):
             ),
             models.Index(
                 fields=["id"], condition=Q(is_push_pending=True), name="announcement_push_pending"
-            ),
-            GinIndex(
-                OpClass(Upper("title"), name="gin_trgm_ops"),
-                OpClass(Upper("body"), name="gin_trgm_ops"),
-                OpClass(Upper("venue"), name="gin_trgm_ops"),
-                name="announcement_search",
             ),
         ]
 

@@ -8,8 +8,10 @@ from django.db.models import (
     OuterRef,
     Q,
     QuerySet,
+    Value,
     When,
 )
+from django.db.models.functions import Upper
 from django.utils import timezone
 
 from fareej.accounts.models import User
@@ -67,9 +69,7 @@ def search_announcements(
 ) -> QuerySet[Announcement]:
     """Return the posts that hold every word of `text`."""
     for word in text.split():
-        announcements = announcements.filter(
-            Q(title__icontains=word) | Q(body__icontains=word) | Q(venue__icontains=word)
-        )
+        announcements = announcements.filter(search_text__contains=Upper(Value(word)))
     return announcements
 
 

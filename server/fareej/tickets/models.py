@@ -1,13 +1,16 @@
 from django.contrib.postgres.fields import ArrayField
-from django.contrib.postgres.indexes import GinIndex, OpClass
+from django.contrib.postgres.indexes import GinIndex
+from django.contrib.postgres.search import SearchVector, SearchVectorField
 from django.db import models
 from django.db.models import Func, Q, Value
-from django.db.models.functions import Upper
 
 from fareej.accounts.models import User
 from fareej.communities.models import Community, Unit
 from fareej.conversations.models import Message
 from fareej.core.models import BaseModel
+
+# A text search configuration that a migration creates. It stems English and Arabic words.
+SEARCH_CONFIG = "english_arabic"
 
 
 class TicketScope(models.TextChoices):
@@ -56,6 +59,11 @@ class Ticket(BaseModel):
     scope = models.CharField(choices=TicketScope)
     category = models.CharField(choices=TicketCategory)
     description = models.TextField()
+    search_vector = models.GeneratedField(
+        expression=SearchVector("description", config=SEARCH_CONFIG),
+        output_field=SearchVectorField(),
+        db_persist=True,
+    )
     photo_keys = ArrayField(models.UUIDField(), default=list, blank=True)
     visit_window = models.CharField(choices=VisitWindow)
     status = models.CharField(choices=TicketStatus, default=TicketStatus.OPEN)
@@ -78,11 +86,7 @@ class Ticket(BaseModel):
                 name="ticket_unresolved",
             ),
             # The community keeps a common word from matching the whole portfolio's tickets.
-            GinIndex(
-                "community",
-                OpClass(Upper("description"), name="gin_trgm_ops"),
-                name="ticket_search",
-            ),
+            GinIndex(fields=["community", "search_vector"], name="ticket_search"),
         ]
 
     @property

@@ -1,6 +1,7 @@
 import re
 from uuid import UUID
 
+from django.contrib.postgres.search import SearchQuery
 from django.db.models import Q, QuerySet
 
 from fareej.accounts.models import Role, User
@@ -9,9 +10,18 @@ from fareej.communities.selectors import get_staff_community_ids
 from fareej.conversations.models import NEWEST_FIRST
 from fareej.core.parsing import normalize_digits
 from fareej.leases.models import Lease
-from fareej.tickets.models import FINISHED_STATUSES, Ticket, TicketComment, TicketEvent
+from fareej.leases.search import build_tenant_name_condition, search_unit_codes
+from fareej.tickets.models import (
+    FINISHED_STATUSES,
+    SEARCH_CONFIG,
+    Ticket,
+    TicketComment,
+    TicketEvent,
+)
 
 REFERENCE_PATTERN = re.compile(r"#?(\d{1,9})")
+# One character would match a large share of all residents and units.
+MIN_NAME_OR_CODE_LENGTH = 2
 # Whole user and unit rows would be most of a list's cost.
 STAFF_TICKET_COLUMNS = (
     *(field.name for field in Ticket._meta.fields),
@@ -46,15 +56,11 @@ def get_staff_tickets(staff: User) -> QuerySet[Ticket]:
 def search_tickets(staff: User, tickets: QuerySet[Ticket], text: str) -> QuerySet[Ticket]:
     """Return the tickets whose reference, description, resident or unit code matches `text`."""
     text = normalize_digits(text)
-    community_ids = list(get_staff_community_ids(staff))
-    leases = Lease.objects.filter(community_id__in=community_ids, user__full_name__icontains=text)
-    units = Unit.objects.filter(community_id__in=community_ids, code__icontains=text)
-    # With literal ids, each branch of the OR uses its own index. Across joins it would use none.
-    user_ids = set(leases.values_list("user_id", flat=True))
-    unit_ids = set(units.values_list("id", flat=True))
-    is_match = Q(description__icontains=text) | Q(user_id__in=user_ids) | Q(unit_id__in=unit_ids)
+    is_match = Q(search_vector=SearchQuery(text, config=SEARCH_CONFIG))
     if reference_match := REFERENCE_PATTERN.fullmatch(text):
         is_match |= Q(reference=int(reference_match[1]))
+    if len(text) >= MIN_NAME_OR_CODE_LENGTH and not text.startswith("#"):
+        is_match |= _build_resident_or_unit_condition(staff, text)
     return tickets.filter(is_match)
 
 
@@ -71,3 +77,13 @@ def get_assignees(community_id: UUID) -> QuerySet[User]:
     return User.objects.filter(
         assignments__community_id=community_id, role=Role.STAFF, is_active=True
     ).order_by("full_name")
+
+
+def _build_resident_or_unit_condition(staff: User, text: str) -> Q:
+    community_ids = list(get_staff_community_ids(staff))
+    leases = Lease.objects.filter(build_tenant_name_condition(text), community_id__in=community_ids)
+    units = search_unit_codes(Unit.objects.filter(community_id__in=community_ids), text)
+    # With literal ids, each branch of the OR uses its own index. Across joins it would use none.
+    user_ids = set(leases.values_list("user_id", flat=True))
+    unit_ids = set(units.values_list("id", flat=True))
+    return Q(user_id__in=user_ids) | Q(unit_id__in=unit_ids)

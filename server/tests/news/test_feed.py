@@ -66,6 +66,13 @@ def test_search_matches_every_word_as_typed(community, resident, search):
     assert list_titles(resident, search=search) == ["Pool works"]
 
 
+@pytest.mark.parametrize("search", ["%", "_", "\\"])
+def test_search_reads_a_wildcard_as_text(community, resident, search):
+    create_notice(community, title="Pool works", body="Closed today.")
+
+    assert list_titles(resident, search=search) == []
+
+
 def test_opening_a_post_marks_it_read(community, resident):
     notice = create_notice(community)
     create_notice(community)

@@ -62,7 +62,8 @@ export function StaffTicketsScreen() {
         }
       : undefined;
     if (search) {
-      const message = "Try a ticket number, a resident's name, a unit or a word from the report.";
+      const message =
+        "Try a ticket number, a resident's name, a unit or a whole word from the report.";
       return { icon: Search, title: 'No tickets match', message, action };
     }
     const title = statusFilter === 'unresolved' ? 'Nothing to fix right now' : 'No tickets here';

@@ -15,6 +15,7 @@ from fareej.core.hints import send_hint
 from fareej.core.models import IdempotencyRecord
 from fareej.decisions.models import Decision
 from fareej.leases.models import MoveRequest
+from fareej.leases.services.tenant_names import set_tenant_search_name
 from fareej.media.models import MediaContext
 from fareej.media.services import delete_files
 from fareej.news.services.responses import withdraw_future_rsvps
@@ -32,6 +33,7 @@ def delete_account(*, user_id: UUID) -> None:
         raise ConflictError(
             "deletion_blocked", f"Your account can't be deleted yet. {blockers[0].label}"
         )
+    set_tenant_search_name(user, ANONYMOUS_NAME)
     _erase_documents(user)
     _erase_conversations(user)
     _erase_activity(user)

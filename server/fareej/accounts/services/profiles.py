@@ -7,6 +7,7 @@ from fareej.accounts.models import User
 from fareej.accounts.services.locks import lock_user
 from fareej.core.errors import InvalidInputError
 from fareej.core.hints import send_hint
+from fareej.leases.services.tenant_names import set_tenant_search_name
 
 
 @transaction.atomic
@@ -16,6 +17,8 @@ def update_profile(*, user_id: UUID, changes: dict[str, Any]) -> User:
         setattr(user, field, value)
     _check_emergency_contact(user)
     user.save(update_fields=changes)
+    if "full_name" in changes:
+        set_tenant_search_name(user, user.full_name)
     send_hint("account", user_ids=[user.id])
     return user
 

@@ -1,4 +1,3 @@
-import re
 from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
@@ -6,6 +5,7 @@ from uuid import UUID
 from django.db.models import OuterRef, Q, QuerySet, Subquery
 
 from fareej.accounts.models import User
+from fareej.communities.models import Unit
 from fareej.communities.selectors import get_staff_community_ids
 from fareej.core.parsing import normalize_digits
 from fareej.decisions.models import Decision
@@ -19,14 +19,14 @@ from fareej.leases.models import (
     MoveRequest,
     MoveType,
 )
+from fareej.leases.search import (
+    build_tenant_mobile_condition,
+    build_tenant_name_condition,
+    search_unit_codes,
+)
 from fareej.leases.selectors import get_pending_renewals, get_staff_leases
 from fareej.renewals.selectors import get_offer
 from fareej.renewals.windows import get_offer_window_start_date
-
-TRIGRAM_LENGTH = 3
-MOBILE_PATTERN = re.compile(r"\+?[\d\s().-]+")
-# Runs of letters and runs of digits, so that "b1204" and "B 1204" both find B-1204.
-UNIT_CODE_PART_PATTERN = re.compile(r"\d+|[^\W\d_]+")
 
 
 @dataclass(frozen=True)
@@ -50,16 +50,14 @@ def search_tenancies(staff: User, text: str) -> QuerySet[Lease]:
     text = normalize_digits(text)
     # Literal ids let PostgreSQL choose the index that suits one community or many.
     community_ids = list(get_staff_community_ids(staff))
-    leases = Lease.objects.filter(community_id__in=community_ids)
-    # A UNION lets each side use its own index. An OR across the two joins would use neither.
-    tenant_matches = leases.filter(_build_tenant_condition(text)).values("id")
-    unit_matches = leases.filter(
-        _build_unit_condition(text), unit__community_id__in=community_ids
-    ).values("id")
+    units = search_unit_codes(Unit.objects.filter(community_id__in=community_ids), text)
+    is_match = (
+        build_tenant_name_condition(text) | build_tenant_mobile_condition(text) | Q(unit__in=units)
+    )
     return (
-        Lease.objects.filter(id__in=tenant_matches.union(unit_matches))
+        Lease.objects.filter(is_match, community_id__in=community_ids)
         .alias(is_open=Q(status__in=OPEN_STATUSES))
-        .order_by("-is_open", "user__full_name", "start_date", "id")
+        .order_by("-is_open", "tenant_search_name", "start_date", "id")
     )
 
 
@@ -93,26 +91,6 @@ def get_tenancy(staff: User, lease_id: UUID) -> Tenancy:
         documents=list(governing_documents.values()),
         history=_get_history(lease, moves, documents),
     )
-
-
-def _build_tenant_condition(text: str) -> Q:
-    if MOBILE_PATTERN.fullmatch(text):
-        # Mobiles are stored in E.164, which has no trunk prefix "0" or exit code "00".
-        digits = re.sub(r"\D", "", text).lstrip("0")
-        return Q(user__mobile__contains=digits) if digits else Q(pk__in=[])
-    return Q(*map(_match_name_word, text.split())) if text.strip() else Q(pk__in=[])
-
-
-def _match_name_word(word: str) -> Q:
-    """A word too short for a trigram must start a name, which the trigram index does cover."""
-    if len(word) >= TRIGRAM_LENGTH:
-        return Q(user__full_name__icontains=word)
-    return Q(user__full_name__istartswith=word) | Q(user__full_name__icontains=f" {word}")
-
-
-def _build_unit_condition(text: str) -> Q:
-    parts = UNIT_CODE_PART_PATTERN.findall(text)
-    return Q(*(("unit__code__icontains", part) for part in parts)) if parts else Q(pk__in=[])
 
 
 def _get_history(

@@ -43,8 +43,9 @@ def submit_application(
     *, user: User, unit_id: UUID, start_date: date, instalments: int, occupants: int
 ) -> Lease:
     """Reserve the unit for `user`. A repeat of the same application returns the first."""
-    # An administrator can grant the staff role between the view's check and the lock.
-    if lock_user(user.id).role == Role.STAFF:
+    # The role or the name can change between the view's check and the lock.
+    user = lock_user(user.id)
+    if user.role == Role.STAFF:
         raise ConflictError("staff_account", "Staff accounts can't rent. Use a personal account.")
     unit = lock_unit(unit_id)
     if open_lease := get_open_application(user):

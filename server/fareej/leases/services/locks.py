@@ -15,6 +15,12 @@ def lock_unit(unit_id: UUID) -> Unit:
     return Unit.objects.select_for_update(no_key=True).get(id=unit_id)
 
 
+def lock_rented_units(user: User) -> list[Unit]:
+    """Lock the unit of each lease of `user`, so that no other writer changes or renews one."""
+    units = Unit.objects.filter(id__in=user.leases.values("unit_id")).order_by("id")
+    return list(units.select_for_update(no_key=True))
+
+
 def lock_lease(lease_id: UUID) -> Lease:
     """Lock the lease's unit, then the lease, and return both as they are under the locks."""
     unit = Unit.objects.select_for_update(of=["self"], no_key=True).get(leases=lease_id)

@@ -1,0 +1,65 @@
+import pytest
+
+from dev.factories.homes import create_lease, create_unit
+from dev.factories.people import create_user
+from dev.factories.tickets import create_ticket
+from tests.helpers import ApiClient, get_values
+
+
+def search_references(staff, text):
+    return get_values(ApiClient(staff).get("/staff/tickets", {"search": text}), "reference")
+
+
+@pytest.mark.parametrize(
+    "text", ["77", "#77", "٧٧", "SMOKE alarm", "yusuf", "ali yus", "t-04", "t04"]
+)
+def test_search_matches_reference_description_resident_and_unit(lease, staff, community, text):
+    create_ticket(lease, reference=76)
+    unit, user = create_unit(community, code="T-04"), create_user(full_name="Yusuf Ali")
+    create_ticket(create_lease(unit, user=user), reference=77, description="The smoke alarm beeps.")
+
+    assert search_references(staff, text) == [77]
+
+
+@pytest.mark.parametrize(
+    ("description", "text"),
+    [
+        ("The kitchen tap is leaking.", "leak kitchen"),
+        ("There is a leak under the sink.", "leaking"),
+        ("The AC is blowing warm air.", "ac"),
+        ("المكيف لا يعمل منذ يومين", "مكيف"),
+        ("The pipe (cold water) doesn't drain!", "(cold water) doesn't drain!"),
+    ],
+)
+def test_description_matches_any_form_and_order_of_its_words(lease, staff, description, text):
+    create_ticket(lease, reference=76, description="Please replace the back door.")
+    create_ticket(lease, reference=77, description=description)
+
+    assert search_references(staff, text) == [77]
+
+
+def test_description_must_have_every_word(lease, staff):
+    create_ticket(lease, description="The kitchen tap is leaking.")
+
+    assert search_references(staff, "bathroom leak") == []
+
+
+@pytest.mark.parametrize("text", ["4", "#4"])
+def test_one_digit_matches_a_reference_and_no_unit(lease, staff, text):
+    create_ticket(lease, reference=4)
+    create_ticket(lease, reference=5)
+
+    assert search_references(staff, text) == [4]
+
+
+@pytest.mark.parametrize("text", ["%%", "&|", "':*", "\\", "🙂🙂"])
+def test_search_for_symbols_finds_nothing(lease, staff, text):
+    create_ticket(lease)
+
+    assert search_references(staff, text) == []
+
+
+def test_search_omits_a_residents_tickets_in_another_community(lease, staff, other_community):
+    create_ticket(create_lease(create_unit(other_community), user=lease.user))
+
+    assert search_references(staff, "Haddad") == []
