@@ -10,6 +10,18 @@ from phonenumbers import PhoneNumberFormat, PhoneNumberType
 MAX_AMOUNT_FILS = 99_999_999_99
 AMOUNT_PATTERN = re.compile(r"(\d+|\d{1,3}(?:,\d{3})+)(?:\.(\d{1,2}))?")
 ARABIC_SEPARATORS = str.maketrans({"٫": ".", "٬": ","})
+# Keyboards and writers disagree on these. NFKD leaves them alone.
+SPELLING_VARIANTS = str.maketrans(
+    {
+        "'": None,
+        "\N{RIGHT SINGLE QUOTATION MARK}": None,
+        "-": " ",
+        "\N{LATIN SMALL LETTER DOTLESS I}": "i",
+        "\N{ARABIC TATWEEL}": None,
+        "\N{ARABIC LETTER TEH MARBUTA}": "\N{ARABIC LETTER HEH}",
+        "\N{ARABIC LETTER ALEF MAKSURA}": "\N{ARABIC LETTER YEH}",
+    }
+)
 MOBILE_TYPES = {PhoneNumberType.MOBILE, PhoneNumberType.FIXED_LINE_OR_MOBILE}
 
 
@@ -23,8 +35,9 @@ def normalize_digits(text: str) -> str:
 
 
 def fold_text(text: str) -> str:
-    """Drop case, accents and Arabic marks, so that "José" equals "jose" and "أحمد" "احمد"."""
+    """Drop case, accents and spelling variants, so that "José" equals "jose" in a search."""
     characters = unicodedata.normalize("NFKD", normalize_digits(text)).casefold()
+    characters = characters.translate(SPELLING_VARIANTS)
     return "".join(character for character in characters if not unicodedata.combining(character))
 
 

@@ -38,7 +38,7 @@ def build_tenant_mobile_condition(text: str) -> Q:
 
 def search_unit_codes(units: QuerySet[Unit], text: str) -> QuerySet[Unit]:
     parts = UNIT_CODE_PART_PATTERN.findall(text)
-    return units.filter(*(Q(code__icontains=part) for part in parts)) if parts else units.none()
+    return units.filter(code__iregex="[^[:alnum:]]*".join(parts)) if parts else units.none()
 
 
 def _build_name_word_condition(word: str) -> Q:

@@ -1,11 +1,13 @@
+from typing import Any
+
 from django.db import models
-from django.db.models import F, Q, Value
-from django.db.models.functions import Concat, Upper
+from django.db.models import F, Q
 from django.utils import timezone
 
 from fareej.accounts.models import User
 from fareej.communities.models import Community
 from fareej.core.models import BaseModel
+from fareej.core.parsing import fold_text
 
 
 class AnnouncementKind(models.TextChoices):
@@ -35,16 +37,8 @@ class Announcement(BaseModel):
     # The iCalendar SEQUENCE.
     revision = models.PositiveIntegerField(default=0)
 
-    # Stored, because changing the case of each post would be most of a search's cost.
-    search_text = models.GeneratedField(
-        expression=Upper(
-            Concat(
-                "title", Value(" "), "body", Value(" "), "venue", output_field=models.TextField()
-            )
-        ),
-        output_field=models.TextField(),
-        db_persist=True,
-    )
+    # Stored, because folding each post would be most of a search's cost. A full `save` sets it.
+    search_text = models.TextField(editable=False)
 
     class Meta:
         constraints = [
@@ -69,6 +63,14 @@ class Announcement(BaseModel):
                 fields=["id"], condition=Q(is_push_pending=True), name="announcement_push_pending"
             ),
         ]
+
+    def save(self, **options: Any) -> None:
+        if "update_fields" not in options:
+            self.search_text = self.build_search_text()
+        super().save(**options)
+
+    def build_search_text(self) -> str:
+        return fold_text(f"{self.title} {self.body} {self.venue}")
 
     @property
     def remaining_capacity(self) -> int | None:

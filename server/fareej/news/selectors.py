@@ -8,14 +8,13 @@ from django.db.models import (
     OuterRef,
     Q,
     QuerySet,
-    Value,
     When,
 )
-from django.db.models.functions import Upper
 from django.utils import timezone
 
 from fareej.accounts.models import User
 from fareej.communities.selectors import get_staff_community_ids
+from fareej.core.parsing import fold_text
 from fareej.core.queries import SubqueryCount
 from fareej.leases.selectors import get_audience_community_ids
 from fareej.news.models import Announcement, AnnouncementKind, ReadReceipt, Rsvp
@@ -68,8 +67,8 @@ def search_announcements(
     announcements: QuerySet[Announcement], text: str
 ) -> QuerySet[Announcement]:
     """Return the posts that hold every word of `text`."""
-    for word in text.split():
-        announcements = announcements.filter(search_text__contains=Upper(Value(word)))
+    for word in fold_text(text).split():
+        announcements = announcements.filter(search_text__contains=word)
     return announcements
 
 

@@ -1,6 +1,6 @@
 from django.contrib.postgres.fields import ArrayField
 from django.contrib.postgres.indexes import GinIndex
-from django.contrib.postgres.search import SearchVector, SearchVectorField
+from django.contrib.postgres.search import SearchVectorField
 from django.db import models
 from django.db.models import Func, Q, Value
 
@@ -8,9 +8,7 @@ from fareej.accounts.models import User
 from fareej.communities.models import Community, Unit
 from fareej.conversations.models import Message
 from fareej.core.models import BaseModel
-
-# A text search configuration that a migration creates. It stems English and Arabic words.
-SEARCH_CONFIG = "english_arabic"
+from fareej.tickets.search import build_search_vector
 
 
 class TicketScope(models.TextChoices):
@@ -60,7 +58,7 @@ class Ticket(BaseModel):
     category = models.CharField(choices=TicketCategory)
     description = models.TextField()
     search_vector = models.GeneratedField(
-        expression=SearchVector("description", config=SEARCH_CONFIG),
+        expression=build_search_vector("description"),
         output_field=SearchVectorField(),
         db_persist=True,
     )

@@ -1,7 +1,6 @@
 import re
 from uuid import UUID
 
-from django.contrib.postgres.search import SearchQuery
 from django.db.models import Q, QuerySet
 
 from fareej.accounts.models import Role, User
@@ -13,11 +12,11 @@ from fareej.leases.models import Lease
 from fareej.leases.search import build_tenant_name_condition, search_unit_codes
 from fareej.tickets.models import (
     FINISHED_STATUSES,
-    SEARCH_CONFIG,
     Ticket,
     TicketComment,
     TicketEvent,
 )
+from fareej.tickets.search import build_search_query
 
 REFERENCE_PATTERN = re.compile(r"#?(\d{1,9})")
 # One character would match a large share of all residents and units.
@@ -56,7 +55,7 @@ def get_staff_tickets(staff: User) -> QuerySet[Ticket]:
 def search_tickets(staff: User, tickets: QuerySet[Ticket], text: str) -> QuerySet[Ticket]:
     """Return the tickets whose reference, description, resident or unit code matches `text`."""
     text = normalize_digits(text)
-    is_match = Q(search_vector=SearchQuery(text, config=SEARCH_CONFIG))
+    is_match = Q(search_vector=build_search_query(text))
     if reference_match := REFERENCE_PATTERN.fullmatch(text):
         is_match |= Q(reference=int(reference_match[1]))
     if len(text) >= MIN_NAME_OR_CODE_LENGTH and not text.startswith("#"):

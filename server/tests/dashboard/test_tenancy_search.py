@@ -95,9 +95,14 @@ def test_search_query_count_does_not_grow_with_rows(community, staff, django_ass
         ("Jose Munoz", "JOSÉ"),
         ("Ольга Петрова", "ольга"),
         ("أحمد الحدّاد", "احمد الحداد"),
+        ("فاطمة مصطفى", "فاطمه مصطفي"),
+        ("Emre Y\u0131ld\u0131z", "YILDIZ"),
+        ("Sean O'Brien", "O\u2019Brien"),
+        ("Fatima Al Zaabi", "al-zaabi"),
+        ("Kim Min-ho", "min ho"),
     ],
 )
-def test_search_ignores_case_and_accents(community, staff, full_name, search):
+def test_search_ignores_case_accents_and_spelling_variants(community, staff, full_name, search):
     create_lease(create_unit(community), user=create_user(full_name=full_name))
 
     assert search_tenancies(staff, search).json()["count"] == 1

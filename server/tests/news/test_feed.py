@@ -66,11 +66,28 @@ def test_search_matches_every_word_as_typed(community, resident, search):
     assert list_titles(resident, search=search) == ["Pool works"]
 
 
+@pytest.mark.parametrize("search", ["residents' cafe", "اغلاق", "١٢"])
+def test_search_ignores_spelling_variants(community, resident, search):
+    create_notice(community, title="Residents\u2019 café", body="Closed at 12. إغلاق")
+    create_notice(community, title="Gym", body="Open all day.")
+
+    assert list_titles(resident, search=search) == ["Residents\u2019 café"]
+
+
 @pytest.mark.parametrize("search", ["%", "_", "\\"])
 def test_search_reads_a_wildcard_as_text(community, resident, search):
     create_notice(community, title="Pool works", body="Closed today.")
 
     assert list_titles(resident, search=search) == []
+
+
+def test_search_finds_an_edited_post_by_its_new_text(community, resident, staff):
+    notice = create_notice(community, title="Pool works")
+    changes = {"title": "Gym works", "body": notice.body}
+
+    ApiClient(staff).put(f"/staff/announcements/{notice.id}", changes)
+
+    assert list_titles(resident, search="gym") == ["Gym works"]
 
 
 def test_opening_a_post_marks_it_read(community, resident):

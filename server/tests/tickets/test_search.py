@@ -27,6 +27,13 @@ def test_search_matches_reference_description_resident_and_unit(lease, staff, co
         ("The kitchen tap is leaking.", "leak kitchen"),
         ("There is a leak under the sink.", "leaking"),
         ("The AC is blowing warm air.", "ac"),
+        ("The A/C is blowing warm air.", "ac"),
+        ("The AC is blowing warm air.", "a.c."),
+        ("The washer/dryer is broken.", "dryer"),
+        ("The tap is leaking.Please come soon", "leaking"),
+        ("There is noise from flat C-305.", "305"),
+        ("السخان لا يعمل", "سخان"),
+        ("تسريب في الحمام والمطبخ", "المطبخ"),
         ("المكيف لا يعمل منذ يومين", "مكيف"),
         ("The pipe (cold water) doesn't drain!", "(cold water) doesn't drain!"),
     ],
@@ -36,6 +43,13 @@ def test_description_matches_any_form_and_order_of_its_words(lease, staff, descr
     create_ticket(lease, reference=77, description=description)
 
     assert search_references(staff, text) == [77]
+
+
+@pytest.mark.parametrize(("code", "text"), [("T2-101", "T1-101"), ("B-1204", "B-204")])
+def test_unit_code_does_not_match_a_similar_one(community, staff, code, text):
+    create_ticket(create_lease(create_unit(community, code=code)))
+
+    assert search_references(staff, text) == []
 
 
 def test_description_must_have_every_word(lease, staff):
