@@ -70,7 +70,7 @@ test('the first instalment takes the remainder @renting @check-03', async ({ ope
   const { prospect, staff, unitId } = await createListings({ annualRent: 100_000_01 });
   const page = await openApp(prospect, { path: `/units/${unitId}/apply` });
   const expectedAmounts = ['AED 33,333.35', 'AED 33,333.33', 'AED 33,333.33'];
-  const amounts = page.getByText(/^AED\s33,333\.\d\d$/).filter({ visible: true });
+  const amounts = page.getByText(/^AED 33,333\.\d\d$/).filter({ visible: true });
 
   await selectTab(page, '3');
   await expect(amounts).toHaveText(expectedAmounts);

@@ -6,7 +6,6 @@ const locale = getLocales().find(
 );
 const integerFormat = new Intl.NumberFormat(locale?.languageTag ?? 'en-AE');
 
-const NO_BREAK_SPACE = '\u00a0';
 const AMOUNT_PATTERN = /^(\d+|\d{1,3}(?:,\d{2,3})*,\d{3})(?:\.(\d{1,2}))?$/;
 
 export function formatNumber(value: number): string {
@@ -22,8 +21,8 @@ export function formatCount(count: number, singular: string, plural = `${singula
 export function formatAmount(fils: number): string {
   const absoluteFils = Math.abs(fils);
   const decimals = String(absoluteFils % 100).padStart(2, '0');
-  const dirhams = formatNumber(Math.floor(absoluteFils / 100));
-  return `${fils < 0 ? '−' : ''}AED${NO_BREAK_SPACE}${dirhams}.${decimals}`;
+  // With a no-break space, an amount wider than its line would wrap between its digits.
+  return `${fils < 0 ? '−' : ''}AED ${formatNumber(Math.floor(absoluteFils / 100))}.${decimals}`;
 }
 
 /** "AED 96,000", for a listing price. */

@@ -23,8 +23,8 @@ test.each([
 });
 
 test.each([
-  [120_000_00, 4, 'AED\u00a030,000 each'],
-  [100_000_01, 3, 'About AED\u00a033,333 each'],
+  [120_000_00, 4, 'AED 30,000 each'],
+  [100_000_01, 3, 'About AED 33,333 each'],
   [120_000_00, 1, 'One payment'],
 ])('a rent of %d fils in %d instalments reads %s', (annualRent, count, expectedLabel) => {
   expect(formatInstalmentPrice(annualRent, count)).toBe(expectedLabel);

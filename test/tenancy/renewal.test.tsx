@@ -20,7 +20,7 @@ test.each([
   [124_000_00, '3.3% more than this year'],
   [114_000_00, '5% less than this year'],
   [120_000_00, 'Same as this year'],
-  [120_010_00, 'AED\u00a010 more than this year'],
+  [120_010_00, 'AED 10 more than this year'],
 ])('a rent of %i fils after AED 120,000 reads "%s"', (newRent, expected) => {
   expect(describeRentChange(120_000_00, newRent)).toBe(expected);
 });

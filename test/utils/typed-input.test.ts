@@ -32,14 +32,11 @@ test('length counts code points after trimming', () => {
 });
 
 test('an amount that can be paid shows fils', () => {
-  expect(formatAmount(3_000_000)).toBe('AED\u00a030,000.00');
+  expect(formatAmount(3_000_000)).toBe('AED 30,000.00');
 });
 
 test('a listing price drops zero fils only', () => {
-  expect([formatPrice(9_600_000), formatPrice(9_600_001)]).toEqual([
-    'AED\u00a096,000',
-    'AED\u00a096,000.01',
-  ]);
+  expect([formatPrice(9_600_000), formatPrice(9_600_001)]).toEqual(['AED 96,000', 'AED 96,000.01']);
 });
 
 test.each([
