@@ -46,14 +46,11 @@ class QueueSource:
 
 def build_queue_sources(community_ids: list[UUID], today: date) -> dict[QueueKind, QueueSource]:
     leases = Lease.objects.filter(community_id__in=community_ids)
-    moves = MoveRequest.objects.filter(
-        status__in=OPEN_MOVE_STATUSES, lease__community_id__in=community_ids
-    )
     return {
         QueueKind.APPLICATION: _build_application_source(leases),
         QueueKind.DOCUMENT: _build_document_source(leases, community_ids),
-        QueueKind.MOVE_IN: _build_move_source(moves, MoveType.IN),
-        QueueKind.MOVE_OUT: _build_move_source(moves, MoveType.OUT),
+        QueueKind.MOVE_IN: _build_move_source(community_ids, MoveType.IN, LeaseStatus.APPROVED),
+        QueueKind.MOVE_OUT: _build_move_source(community_ids, MoveType.OUT, LeaseStatus.ACTIVE),
         QueueKind.RENEWAL_OFFER: _build_renewal_offer_source(leases, today),
         QueueKind.RENEWAL: _build_renewal_source(leases),
         QueueKind.EXPIRED_LEASE: _build_expired_lease_source(leases, today),
@@ -80,9 +77,18 @@ def _build_document_source(leases: QuerySet[Lease], community_ids: list[UUID]) -
     return QueueSource(documents, {"item_unit_id": unit_id, "detail": F("type")})
 
 
-def _build_move_source(moves: QuerySet[MoveRequest], move_type: MoveType) -> QueueSource:
+def _build_move_source(
+    community_ids: list[UUID], move_type: MoveType, lease_status: LeaseStatus
+) -> QueueSource:
+    """An open move of `move_type` implies `lease_status`, which narrows the leases to join."""
+    moves = MoveRequest.objects.filter(
+        type=move_type,
+        status__in=OPEN_MOVE_STATUSES,
+        lease__community_id__in=community_ids,
+        lease__status=lease_status,
+    )
     return QueueSource(
-        moves.filter(type=move_type),
+        moves,
         {
             # A scheduled move needs nothing from staff until its date, so it waits from then.
             "waiting_since": Coalesce(

@@ -30,9 +30,10 @@ def complete_move_out(
 ) -> Settlement:
     """`expected_balance` is the balance of the preview that `staff` confirmed."""
     # The lock orders this against the end of the resident's other lease in the community.
-    lock_tenant(get_move_lease_id(move_out_id))
+    tenant = lock_tenant(get_move_lease_id(move_out_id))
     move_out = lock_move_out(move_out_id, expected_status=MoveStatus.SCHEDULED)
     lease = move_out.lease
+    lease.user = tenant
     if get_unpaid_tenancy_charges(lease).filter(status=ChargeStatus.PROCESSING).exists():
         raise ConflictError(
             "payment_in_progress",

@@ -3,6 +3,7 @@ from uuid import UUID
 from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework.decorators import action
+from rest_framework.generics import get_object_or_404
 from rest_framework.mixins import RetrieveModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -30,12 +31,17 @@ class StaffMoveOutViewSet(RetrieveModelMixin, GenericViewSet[MoveRequest]):
     def get_queryset(self) -> QuerySet[MoveRequest]:
         return get_staff_move_outs(get_user(self.request))
 
+    def get_move_out_id(self) -> UUID:
+        """Check the caller's scope without loading the related rows that a review needs."""
+        move_outs = self.get_queryset().select_related(None)
+        return get_object_or_404(move_outs, pk=self.kwargs["pk"]).id
+
     @extend_schema(operation_id="scheduleMoveOut", request=serializers.VacatingDateSerializer)
     @action(["post"], detail=True, url_path="schedule")
     def schedule_move_out(self, request: Request, pk: str) -> Response:
         scheduling.schedule_move_out(
             staff=get_user(request),
-            move_out_id=self.get_object().id,
+            move_out_id=self.get_move_out_id(),
             **parse_body(request, serializers.VacatingDateSerializer),
         )
         return self.retrieve(request)
@@ -45,7 +51,7 @@ class StaffMoveOutViewSet(RetrieveModelMixin, GenericViewSet[MoveRequest]):
     def reschedule_move_out(self, request: Request, pk: str) -> Response:
         scheduling.reschedule_move_out(
             staff=get_user(request),
-            move_out_id=self.get_object().id,
+            move_out_id=self.get_move_out_id(),
             **parse_body(request, serializers.VacatingDateSerializer),
         )
         return self.retrieve(request)
@@ -55,7 +61,7 @@ class StaffMoveOutViewSet(RetrieveModelMixin, GenericViewSet[MoveRequest]):
     def reject_move_out(self, request: Request, pk: str) -> Response:
         scheduling.reject_move_out(
             staff=get_user(request),
-            move_out_id=self.get_object().id,
+            move_out_id=self.get_move_out_id(),
             **parse_body(request, ReasonSerializer),
         )
         return self.retrieve(request)
@@ -65,7 +71,7 @@ class StaffMoveOutViewSet(RetrieveModelMixin, GenericViewSet[MoveRequest]):
     def cancel_move_out(self, request: Request, pk: str) -> Response:
         scheduling.cancel_move_out(
             staff=get_user(request),
-            move_out_id=self.get_object().id,
+            move_out_id=self.get_move_out_id(),
             **parse_body(request, ReasonSerializer),
         )
         return self.retrieve(request)
@@ -90,7 +96,7 @@ class StaffMoveOutViewSet(RetrieveModelMixin, GenericViewSet[MoveRequest]):
     def complete_move_out(self, request: Request, pk: str) -> Response:
         completion.complete_move_out(
             staff=get_user(request),
-            move_out_id=self.get_object().id,
+            move_out_id=self.get_move_out_id(),
             **parse_body(request, serializers.MoveOutCompletionSerializer),
         )
         return self.retrieve(request)
