@@ -10,7 +10,7 @@ from phonenumbers import PhoneNumberFormat, PhoneNumberType
 MAX_AMOUNT_FILS = 99_999_999_99
 AMOUNT_PATTERN = re.compile(r"(\d+|\d{1,3}(?:,\d{3})+)(?:\.(\d{1,2}))?")
 ARABIC_SEPARATORS = str.maketrans({"٫": ".", "٬": ","})
-# Keyboards and writers disagree on these. NFKD leaves them alone.
+# Characters that people type interchangeably or omit, and that NFKD does not normalise.
 SPELLING_VARIANTS = str.maketrans(
     {
         "'": None,

@@ -58,6 +58,7 @@ def search_tickets(staff: User, tickets: QuerySet[Ticket], text: str) -> QuerySe
     is_match = Q(search_vector=build_search_query(text))
     if reference_match := REFERENCE_PATTERN.fullmatch(text):
         is_match |= Q(reference=int(reference_match[1]))
+    # "#1204" names a ticket, so it must not match the unit B-1204.
     if len(text) >= MIN_NAME_OR_CODE_LENGTH and not text.startswith("#"):
         is_match |= _build_resident_or_unit_condition(staff, text)
     return tickets.filter(is_match)
