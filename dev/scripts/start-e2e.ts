@@ -8,7 +8,8 @@ runCommand('npm run export:preview', process.env);
 
 runServers(
   {
-    api: `${IN_SERVER} gunicorn config.wsgi --bind ${env.DEV_HOST}:${env.API_PORT} --workers 2 --threads 8 --access-logfile /dev/null --log-level warning`,
+    // Node's fetch reuses an idle connection for 4 seconds, and gunicorn's default closes it at 2.
+    api: `${IN_SERVER} gunicorn config.wsgi --bind ${env.DEV_HOST}:${env.API_PORT} --workers 2 --threads 8 --keep-alive 60 --access-logfile /dev/null --log-level warning`,
     app: `sirv dev/dist --single --dev --quiet --host ${env.DEV_HOST} --port ${env.METRO_PORT}`,
   },
   env,
